@@ -1,0 +1,26 @@
+import { configure } from '@testing-library/react-native';
+
+declare global {
+  /** Provided by NativeEnvironment.js. */
+  var nodeRuntime: { fetch: typeof fetch; require: NodeJS.Require };
+}
+
+// The jest-expo presets install a fetch whose native module is a mock.
+globalThis.fetch = globalThis.nodeRuntime.fetch;
+
+// The Admin SDK seeds the emulators. It needs Node's globals and export conditions, so Node loads it.
+jest.mock('firebase-admin/app', () => globalThis.nodeRuntime.require('firebase-admin/app'));
+jest.mock('firebase-admin/auth', () => globalThis.nodeRuntime.require('firebase-admin/auth'));
+jest.mock('firebase-admin/firestore', () =>
+  globalThis.nodeRuntime.require('firebase-admin/firestore'),
+);
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 30_000 });
