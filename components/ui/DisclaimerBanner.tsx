@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, getTint } from '@/constants/colors';
+import { iconSizes, spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function DisclaimerBanner(): ReactElement {
+  return (
+    <View style={styles.banner}>
+      <Icon name="info" size={iconSizes.xs} color={colors.warning} />
+      <AppText variant="caption" tone="warning" style={styles.text}>
+        Hypothetical. Not financial, investment, tax or legal advice.
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.sm,
+    backgroundColor: getTint('warning'),
+  },
+  text: { flexShrink: 1, letterSpacing: -0.1 },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, type Tone } from '@/constants/colors';
+import { iconSizes, sizes, spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
+
+export type ListRowProps = Omit<PressableSurfaceProps, 'children'> & {
+  title: string;
+  /** Small secondary text on the title's line. */
+  titleDetail?: string;
+  titleTone?: Tone;
+  subtitle?: string;
+  /** Secondary text at the right edge. */
+  value?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+};
+
+export function ListRow({
+  title,
+  titleDetail,
+  titleTone,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  hasChevron = false,
+  style,
+  ...pressableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText variant="rowTitle" tone={titleTone}>
+          {title}
+          {!!titleDetail && (
+            <AppText variant="caption" tone="secondary">{` ${titleDetail}`}</AppText>
+          )}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="caption" tone="secondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {!!value && (
+        <AppText tone="secondary" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={iconSizes.md} color={colors.textSecondary} />}
+    </>
+  );
+
+  if (!pressableProps.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <PressableSurface style={[styles.row, style]} {...pressableProps}>
+      {content}
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+  value: { maxWidth: '55%' },
+});

@@ -1,0 +1,102 @@
+import { type ReactElement, type Ref, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+} from 'react-native';
+
+import { colors } from '@/constants/colors';
+import { sizes, spacing } from '@/constants/layout';
+import { MAX_FONT_SCALE, typography } from '@/constants/typography';
+
+import { AppText } from './AppText';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { fieldStyles } from './fieldStyles';
+
+const MULTILINE_MIN_HEIGHT = 84;
+
+export type TextFieldProps = Omit<TextInputProps, 'style'> &
+  Omit<FieldFrameProps, 'children'> & {
+    value: string;
+    /** Shows a character counter. Unlike `maxLength`, it never truncates pasted text. */
+    characterLimit?: number;
+    inputStyle?: StyleProp<TextStyle>;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  hint,
+  style,
+  characterLimit,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = inputProps.value.length;
+
+  return (
+    <FieldFrame label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={style}>
+      <View
+        style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={error ?? hint}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.placeholder}
+          selectionColor={colors.actionFill}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multiline, inputStyle]}
+          {...inputProps}
+        />
+        {characterLimit !== undefined && (
+          <AppText
+            variant="caption"
+            tone={characterCount > characterLimit ? 'loss' : 'secondary'}
+            align="right"
+            style={styles.counter}
+          >
+            {`${characterCount} / ${characterLimit}`}
+          </AppText>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: sizes.input - 2 * fieldStyles.box.borderWidth,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    color: colors.textPrimary,
+    fontSize: typography.bodyLarge.fontSize,
+    fontVariant: ['tabular-nums'],
+    // The box's border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: MULTILINE_MIN_HEIGHT,
+    lineHeight: typography.bodyLarge.lineHeight,
+    textAlignVertical: 'top',
+  },
+  counter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

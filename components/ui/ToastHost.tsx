@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, toneColors } from '@/constants/colors';
+import { radii, SCREEN_GUTTER, sizes, spacing } from '@/constants/layout';
+import type { ToastContent } from '@/lib/toast';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { statusStyles } from './statusStyles';
+
+// The default stack header is at most 64 pt tall; the toast sits below it to leave Back reachable.
+const HEADER_CLEARANCE = 64;
+
+function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement {
+  const { tone, message, action } = props;
+  const status = statusStyles[tone];
+
+  function runAction(): void {
+    // The library keeps a hidden toast mounted, so a second tap must be ignored.
+    if (!isVisible) return;
+    hide();
+    action?.onPress();
+  }
+
+  return (
+    <View role="status" aria-hidden={!isVisible} style={styles.toast}>
+      <Icon name={status.icon} color={toneColors[status.tone]} />
+      <AppText style={styles.message}>{message}</AppText>
+      {action && (
+        <Button
+          variant="text"
+          size="compact"
+          label={action.label}
+          isDisabled={!isVisible}
+          onPress={runAction}
+        />
+      )}
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = { message: renderToast };
+
+/** Renders the toasts of `showToast`. Mount it once, after the navigator. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    gap: spacing.md,
+    minHeight: sizes.input,
+    marginHorizontal: SCREEN_GUTTER,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.raised,
+    boxShadow: `0 8px 24px ${colors.backdrop}`,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

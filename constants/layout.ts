@@ -1,0 +1,9 @@
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+
+export const SCREEN_GUTTER = spacing.lg;
+
+export const radii = { badge: 8, input: 12, tile: 12, button: 14, card: 20, pill: 999 } as const;
+
+export const sizes = { button: 54, input: 52, touchTarget: 44, tile: 44, smallTile: 40 } as const;
+
+export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 } as const;
