@@ -1,0 +1,20 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { stackScreenOptions } from '@/constants/navigation';
+import { useSession } from '@/hooks/useSession';
+import { UserStoresContext, useUserStoresLifecycle } from '@/hooks/useUserStores';
+
+/** Keeps the tabs beneath a screen that a link opened, so that Back has a destination. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout(): ReactElement | null {
+  const stores = useUserStoresLifecycle(useSession().userId);
+  if (!stores) return null;
+  return (
+    <UserStoresContext value={stores}>
+      <Stack screenOptions={stackScreenOptions}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+      </Stack>
+    </UserStoresContext>
+  );
+}

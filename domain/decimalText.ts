@@ -1,0 +1,47 @@
+import { Decimal, type DecimalString } from './decimal';
+
+/** The value of a written number under each convention; null where the text breaks it. */
+export interface DecimalReadings {
+  withDecimalPoint: DecimalString | null;
+  withDecimalComma: DecimalString | null;
+  /** True when both conventions accept the text and give different values, as for `1,234`. */
+  isAmbiguous: boolean;
+  /** The first period or comma in the text. */
+  separator: string | undefined;
+}
+
+const MAX_TEXT_LENGTH = 60;
+const CURRENCY_MARK = '(?:[A-Za-z]{0,3}[$£€¥₹₩]|[A-Za-z]{3})';
+const NUMBER_WITH_CURRENCY = new RegExp(
+  `^([+−-]?)\\s*${CURRENCY_MARK}?\\s*([+−-]?)([\\d.,'’\\s]*\\d[.,]?)\\s*${CURRENCY_MARK}?$`,
+);
+
+/** Accepts groups of three digits, and the Indian groups of two before the last one. */
+const GROUPED_INTEGER = /^[1-9]\d{0,2}(([.,'’\s])(\d{3}\2)*|([.,])(\d{2}\4)+)\d{3}$/;
+
+function parseDigits(digits: string, sign: string, decimalMark: string): DecimalString | null {
+  const [integerPart = '', fractionPart = '', ...extraParts] = digits.split(decimalMark);
+  const isIntegerValid = /^\d*$/.test(integerPart) || GROUPED_INTEGER.test(integerPart);
+  if (extraParts.length > 0 || !isIntegerValid || !/^\d*$/.test(fractionPart)) return null;
+  return Decimal(`${sign}0${integerPart.replace(/\D/g, '')}.${fractionPart}0`).toFixed();
+}
+
+/** Reads a number as people write it: with grouping, a sign, or a currency symbol or code. */
+export function readDecimalText(text: string): DecimalReadings {
+  const trimmedText = text.trim();
+  const match =
+    trimmedText.length <= MAX_TEXT_LENGTH ? NUMBER_WITH_CURRENCY.exec(trimmedText) : null;
+  const [, outerSign = '', innerSign = '', digits] = match ?? [];
+  const sign = /[−-]/.test(outerSign + innerSign) ? '-' : '';
+  const withDecimalPoint = digits ? parseDigits(digits, sign, '.') : null;
+  const withDecimalComma = digits ? parseDigits(digits, sign, ',') : null;
+  return {
+    withDecimalPoint,
+    withDecimalComma,
+    isAmbiguous:
+      withDecimalPoint !== null &&
+      withDecimalComma !== null &&
+      withDecimalPoint !== withDecimalComma,
+    separator: digits?.match(/[.,]/)?.[0],
+  };
+}

@@ -1,0 +1,7 @@
+import type { Callable } from './callable';
+import { getFxRates } from './fx/getFxRates';
+
+export const CALLABLES: readonly Callable[] = [
+  // Exchange rates
+  getFxRates,
+];

@@ -1,0 +1,31 @@
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+export const ROOT_COLLECTIONS = [
+  'users',
+  'shareLinks',
+  'signInCodes',
+  'purchases',
+  'fxCache',
+] as const;
+
+/** The subcollections of `users/{userId}`. */
+export const USER_COLLECTIONS = ['portfolios', 'runs', 'savedResults'] as const;
+
+export function getRootCollection(
+  firestore: Firestore,
+  name: (typeof ROOT_COLLECTIONS)[number],
+): CollectionReference {
+  return firestore.collection(name);
+}
+
+export function getUserReference(firestore: Firestore, userId: string): DocumentReference {
+  return getRootCollection(firestore, 'users').doc(userId);
+}
+
+export function getUserCollection(
+  firestore: Firestore,
+  userId: string,
+  name: (typeof USER_COLLECTIONS)[number],
+): CollectionReference {
+  return getUserReference(firestore, userId).collection(name);
+}

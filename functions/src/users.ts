@@ -1,0 +1,28 @@
+import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import { userRecordSchema, type UserRecord } from '@/domain/account';
+import { AppError } from '@/domain/errors';
+import { getUserReference } from './collections';
+
+/** Parses a user document. A deleted user's ID token stays valid for an hour, so this rejects it. */
+export function parseActiveUser(snapshot: DocumentSnapshot): UserRecord {
+  const user = snapshot.exists ? userRecordSchema.parse(snapshot.data()) : null;
+  if (!user || user.deletionStartedAt !== null) {
+    throw new AppError('account_deleted', `User ${snapshot.id} is deleted or being deleted`);
+  }
+  return user;
+}
+
+/**
+ * Runs a transaction that first reads the user document. Every write of a user's data goes
+ * through it, so that no write can commit after account deletion has started.
+ */
+export function runUserTransaction<T>(
+  firestore: Firestore,
+  userId: string,
+  execute: (transaction: Transaction, user: UserRecord) => Promise<T>,
+): Promise<T> {
+  return firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getUserReference(firestore, userId));
+    return execute(transaction, parseActiveUser(snapshot));
+  });
+}

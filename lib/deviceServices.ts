@@ -1,0 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { createDeviceConnectivity } from './connectivity';
+import type { AppServices } from './services';
+
+type DeviceServices = Omit<AppServices, 'api' | 'session' | 'crashReporter' | 'config'>;
+
+/** Creates the adapters that need no configuration. */
+export function createDeviceServices(): DeviceServices {
+  return {
+    storage: AsyncStorage,
+    connectivity: createDeviceConnectivity(),
+    locale: getLocales()[0].languageTag,
+    createId: randomUUID,
+  };
+}

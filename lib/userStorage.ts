@@ -1,0 +1,23 @@
+import type { KeyValueStorage } from './services';
+
+/**
+ * Returns a view of `storage` that holds only one user's keys. After `signal` aborts it ignores
+ * `setItem`, so that a late response cannot recreate the data of a user who signed out.
+ */
+export function createUserStorage(
+  storage: KeyValueStorage,
+  userId: string,
+  signal: AbortSignal,
+): KeyValueStorage {
+  const prefix = `user/${userId}/`;
+  return {
+    getItem: (key) => storage.getItem(prefix + key),
+    setItem: (key, value) =>
+      signal.aborted ? Promise.resolve() : storage.setItem(prefix + key, value),
+    removeItem: (key) => storage.removeItem(prefix + key),
+    async getAllKeys(): Promise<string[]> {
+      const keys = await storage.getAllKeys();
+      return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    },
+  };
+}
