@@ -2,11 +2,21 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useState } from 'react';
 
-import type { ConfirmDialogProps } from '@/components/ui/ConfirmDialog';
+const DIALOG_CONTENT = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 export type DiscardGuard = {
   /** Spread onto a `ConfirmDialog` in the guarded screen. */
-  dialogProps: ConfirmDialogProps;
+  dialogProps: typeof DIALOG_CONTENT & {
+    isVisible: boolean;
+    onClose: () => void;
+    onConfirm: () => void;
+  };
   /** Disables the guard, then calls `navigate`. Use it after a save. */
   leaveScreen: (navigate: () => void) => void;
 };
@@ -29,12 +39,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   return {
     leaveScreen,
     dialogProps: {
+      ...DIALOG_CONTENT,
       isVisible: blockedAction !== null,
-      title: 'Discard changes?',
-      message: 'What you entered has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
       onClose: () => setBlockedAction(null),
       onConfirm: () => {
         if (blockedAction) navigation.dispatch(blockedAction);

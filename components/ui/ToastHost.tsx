@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { colors, toneColors } from '@/constants/colors';
 import { radii, SCREEN_GUTTER, sizes, spacing } from '@/constants/layout';
-import type { ToastContent } from '@/lib/toast';
+import type { ToastContent } from '@/constants/toast';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
