@@ -11,7 +11,7 @@ export interface DecimalReadings {
 }
 
 const MAX_TEXT_LENGTH = 60;
-const CURRENCY_MARK = '(?:[A-Za-z]{0,3}[$£€¥₹₩]|[A-Za-z]{3})';
+const CURRENCY_MARK = '(?:[A-Za-z]{0,3}[$£€¥₹₩]|[A-Z]{3}|GBp)';
 const NUMBER_WITH_CURRENCY = new RegExp(
   `^([+−-]?)\\s*${CURRENCY_MARK}?\\s*([+−-]?)([\\d.,'’\\s]*\\d[.,]?)\\s*${CURRENCY_MARK}?$`,
 );
@@ -33,8 +33,9 @@ export function readDecimalText(text: string): DecimalReadings {
     trimmedText.length <= MAX_TEXT_LENGTH ? NUMBER_WITH_CURRENCY.exec(trimmedText) : null;
   const [, outerSign = '', innerSign = '', digits] = match ?? [];
   const sign = /[−-]/.test(outerSign + innerSign) ? '-' : '';
-  const withDecimalPoint = digits ? parseDigits(digits, sign, '.') : null;
-  const withDecimalComma = digits ? parseDigits(digits, sign, ',') : null;
+  const isNumber = digits !== undefined && !(outerSign && innerSign);
+  const withDecimalPoint = isNumber ? parseDigits(digits, sign, '.') : null;
+  const withDecimalComma = isNumber ? parseDigits(digits, sign, ',') : null;
   return {
     withDecimalPoint,
     withDecimalComma,
