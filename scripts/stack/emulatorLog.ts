@@ -5,6 +5,8 @@ const PROBLEM_PATTERN = /^(⚠|⬢|!|\w*Error\b)/;
 const ROUTINE_MESSAGES = [
   'Callable request verification passed',
   'Unable to fetch the CLI MOTD',
+  'Env variable override detected',
+  'The Emulator UI is not starting',
   'You are not currently authenticated',
   "doesn't match your global version",
   'outdated version of firebase-functions',

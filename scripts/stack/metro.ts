@@ -40,6 +40,8 @@ export async function startMetro(supervisor: Supervisor, options: MetroOptions):
         ...(isInteractive ? {} : { CI: '1' }),
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // A lazy bundle's URL cannot address a module outside dev/.
+        EXPO_NO_METRO_LAZY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         // Skips the download of the standalone React Native DevTools and the Bonjour broadcast.
         EXPO_UNSTABLE_HEADLESS: '1',

@@ -1,0 +1,91 @@
+import path from 'node:path';
+import { chromium, type Browser, type Page, type ViewportSize } from 'playwright-core';
+import { requireVariable } from '@/functions/src/environment';
+import { requireProgram } from '@/scripts/stack/prerequisites';
+import { ROOT_DIRECTORY } from '@/scripts/stack/settings';
+import { buildStorageEntries, createCustomToken, type LaunchOptions } from './emulators';
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const ACTION_TIMEOUT_MS = 30_000;
+const NAVIGATION_TIMEOUT_MS = 90_000;
+
+const CHROMIUM_FLAGS = [
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--disable-quic',
+];
+
+// react-native-web's system font stack resolves to "Segoe UI" before any font that Linux has.
+// Inter is the closest match for the phones' system fonts.
+const INTER_FACES = {
+  400: 'Regular',
+  500: 'Medium',
+  600: 'SemiBold',
+  700: 'Bold',
+  800: 'ExtraBold',
+};
+const SYSTEM_FONT_CSS = Object.entries(INTER_FACES)
+  .map(
+    ([weight, face]) =>
+      `@font-face { font-family: "Segoe UI"; font-weight: ${weight}; src: local("Inter-${face}"); }`,
+  )
+  .join('\n');
+
+let browserPromise: Promise<Browser> | undefined;
+
+afterEach(async () => {
+  const contexts = (await browserPromise)?.contexts() ?? [];
+  await Promise.all(contexts.map((context) => context.close()));
+});
+
+afterAll(async () => (await browserPromise)?.close());
+
+/** Opens a blank, phone-sized page with storage of its own. It closes when the test ends. */
+export async function openPage(viewport: ViewportSize = PHONE_VIEWPORT): Promise<Page> {
+  browserPromise ??= chromium.launch({
+    executablePath: requireProgram('chromium'),
+    args: CHROMIUM_FLAGS,
+  });
+  const browser = await browserPromise;
+  const context = await browser.newContext({
+    viewport,
+    deviceScaleFactor: 2,
+    colorScheme: 'dark',
+    locale: 'en-AU',
+    timezoneId: 'Australia/Sydney',
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
+  await context.addInitScript(`{
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(${JSON.stringify(SYSTEM_FONT_CSS)});
+    document.adoptedStyleSheets.push(styleSheet);
+  }`);
+  return context.newPage();
+}
+
+/** Opens the browser preview on a new device. */
+export async function openApp(options: LaunchOptions & { viewport?: ViewportSize } = {}) {
+  const url = new URL(options.path ?? '/', requireVariable('PREVIEW_URL'));
+  if (options.user) url.searchParams.set('token', await createCustomToken(options.user));
+
+  const page = await openPage(options.viewport);
+  // Init scripts also run on a reload, which must keep what the app has stored since.
+  await page.addInitScript(`if (localStorage.length === 0) {
+    for (const [key, value] of ${JSON.stringify(buildStorageEntries(options))}) {
+      localStorage.setItem(key, value);
+    }
+  }`);
+  await page.goto(url.href);
+  return page;
+}
+
+/** Saves the viewport as `screenshots/{name}.png`. */
+export async function saveScreenshot(page: Page, name: string) {
+  await page.evaluate('document.fonts.ready');
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
+    animations: 'disabled',
+  });
+}

@@ -1,0 +1,65 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import type { EmulatorAddresses } from '@/dev/emulatorServices';
+import { DEV_PROJECT_ID } from '@/dev/project';
+import type { UserRecord } from '@/domain/account';
+import { getUserReference } from '@/functions/src/collections';
+import { requireVariable } from '@/functions/src/environment';
+import { SESSION_STORAGE_KEY } from '@/stores/sessionStore';
+import { buildUser, TEST_TIMESTAMP } from '../builders';
+
+export function getEmulatorAddresses(): EmulatorAddresses {
+  const authUrl = new URL(`http://${requireVariable('FIREBASE_AUTH_EMULATOR_HOST')}`);
+  const functionsUrl = new URL(`http://${requireVariable('FUNCTIONS_EMULATOR_HOST')}`);
+  return {
+    host: authUrl.hostname,
+    authPort: Number(authUrl.port),
+    functionsPort: Number(functionsUrl.port),
+  };
+}
+
+function getAdminApp() {
+  const existingApp = getApps().find(({ name }) => name === DEV_PROJECT_ID);
+  return existingApp ?? initializeApp({ projectId: DEV_PROJECT_ID }, DEV_PROJECT_ID);
+}
+
+/** Returns the database that the emulated functions use. Every test file shares it. */
+export function getAppFirestore() {
+  return getFirestore(getAdminApp());
+}
+
+/** Creates an account without `requestCode`, whose rate limit all tests would share. */
+export async function seedUser(overrides: Partial<UserRecord> = {}) {
+  const user = buildUser(overrides);
+  await getAuth(getAdminApp()).createUser({ uid: user.id, email: user.email, emailVerified: true });
+  await getUserReference(getAppFirestore(), user.id).set(user);
+  return user;
+}
+
+export function createCustomToken(user: UserRecord) {
+  return getAuth(getAdminApp()).createCustomToken(user.id);
+}
+
+export interface LaunchOptions {
+  /** A user from `seedUser` to start signed in as. By default the app starts signed out. */
+  user?: UserRecord;
+  /** Defaults to true with a `user`, and to false (a first launch) without one. */
+  hasAcceptedDisclaimer?: boolean;
+  /** The route to open, as a link would. */
+  path?: string;
+}
+
+/** Returns the storage entries with which a device starts. */
+export function buildStorageEntries({
+  user,
+  hasAcceptedDisclaimer = user !== undefined,
+}: LaunchOptions): [string, string][] {
+  if (!user && !hasAcceptedDisclaimer) return [];
+  const session = {
+    schemaVersion: 1,
+    disclaimerAcceptedAt: hasAcceptedDisclaimer ? TEST_TIMESTAMP : null,
+    userId: user?.id ?? null,
+  };
+  return [[SESSION_STORAGE_KEY, JSON.stringify(session)]];
+}
