@@ -71,7 +71,7 @@ export function Button({
           colors={[colors.aiFill, colors.aiFillDark]}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
-          style={styles.gradient}
+          style={StyleSheet.absoluteFill}
         />
       )}
       {isLoading && <ActivityIndicator color={content} aria-hidden />}
@@ -112,6 +112,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: 0,
   },
-  gradient: { ...StyleSheet.absoluteFill, zIndex: -1 },
   label: { flexShrink: 1 },
 });

@@ -1,21 +1,18 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from './ConfirmDialog';
 
 function DeleteDialog({ onDelete }) {
   const [name, setName] = useState('Long term');
   return (
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <ConfirmDialog
-        isVisible={name !== null}
-        title={`Delete ${name}?`}
-        confirmLabel="Delete"
-        onConfirm={() => onDelete(name)}
-        onClose={() => setName(null)}
-      />
-    </SafeAreaInsetsContext>
+    <ConfirmDialog
+      isVisible={name !== null}
+      title={`Delete ${name}?`}
+      confirmLabel="Delete"
+      onConfirm={() => onDelete(name)}
+      onClose={() => setName(null)}
+    />
   );
 }
 

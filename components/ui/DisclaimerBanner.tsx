@@ -24,8 +24,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
     backgroundColor: getTint('warning'),
   },
-  text: { flexShrink: 1, letterSpacing: -0.1 },
+  text: { flexShrink: 1, letterSpacing: -0.2 },
 });

@@ -36,24 +36,26 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText variant="rowTitle" tone={titleTone}>
-          {title}
-          {!!titleDetail && (
-            <AppText variant="caption" tone="secondary">{` ${titleDetail}`}</AppText>
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="rowTitle" tone={titleTone}>
+            {title}
+            {!!titleDetail && (
+              <AppText variant="caption" tone="secondary">{` ${titleDetail}`}</AppText>
+            )}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" tone="secondary">
+              {subtitle}
+            </AppText>
           )}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="caption" tone="secondary">
-            {subtitle}
+        </View>
+        {!!value && (
+          <AppText tone="secondary" style={styles.value}>
+            {value}
           </AppText>
         )}
       </View>
-      {!!value && (
-        <AppText tone="secondary" align="right" style={styles.value}>
-          {value}
-        </AppText>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={iconSizes.md} color={colors.textSecondary} />}
     </>
@@ -76,6 +78,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1, gap: spacing.xxs },
-  value: { maxWidth: '55%' },
+  // A value that does not fit beside the title wraps beneath it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, maxWidth: '100%', gap: spacing.xxs },
+  value: { maxWidth: '100%' },
 });

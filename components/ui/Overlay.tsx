@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -50,6 +50,11 @@ export function Overlay({
     transform: [{ translateY: (1 - progress.get()) * slideDistance }],
   }));
 
+  function dismissKeyboardOrClose(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   if (!isMounted) return null;
   return (
     <Modal
@@ -72,7 +77,7 @@ export function Overlay({
             <Pressable
               aria-hidden
               tabIndex={-1}
-              onPress={onClose}
+              onPress={dismissKeyboardOrClose}
               style={StyleSheet.absoluteFill}
             />
             <Animated.View style={[styles.panel, slideStyle]}>{content}</Animated.View>

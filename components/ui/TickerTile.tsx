@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.tile,
   },
-  label: { fontWeight: '700', letterSpacing: -0.3 },
+  label: { fontWeight: '700', letterSpacing: -0.5 },
 });

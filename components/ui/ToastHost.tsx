@@ -12,8 +12,8 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { statusStyles } from './statusStyles';
 
-// The default stack header is at most 64 pt tall; the toast sits below it to leave Back reachable.
-const HEADER_CLEARANCE = 64;
+// The toast sits below the stack header and the disclaimer banner, so that it covers neither.
+const HEADER_CLEARANCE = 104;
 
 function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement {
   const { tone, message, action } = props;
