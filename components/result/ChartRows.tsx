@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { directionTones } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
+import type { ChartRow } from '@/domain/resultChart';
+import { BarPlot } from './BarPlot';
+import { LabelledBar } from './LabelledBar';
+
+const ROW_HEIGHT = 30;
+const BAR_HEIGHT = 16;
+/** With less window width than this for each character of a row, the bars would be too short. */
+const MIN_WIDTH_PER_CHARACTER = 16;
+
+export type ChartRowsProps = { rows: readonly ChartRow[] };
+
+/** Draws labels, bars and values in three columns, or stacks each row when its text is long. */
+export function ChartRows({ rows }: ChartRowsProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const characterCount =
+    Math.max(...rows.map(({ label }) => label.length)) +
+    Math.max(...rows.map(({ valueText }) => valueText.length));
+
+  function renderValue({ direction, valueText }: ChartRow): ReactElement {
+    return (
+      <AppText variant="bodyStrong" tone={directionTones[direction]} align="right">
+        {valueText}
+      </AppText>
+    );
+  }
+
+  if (width / (characterCount * fontScale) < MIN_WIDTH_PER_CHARACTER) {
+    return (
+      <View style={styles.stack}>
+        {rows.map((row) => (
+          <LabelledBar
+            key={row.key}
+            title={row.label}
+            value={renderValue(row)}
+            bar={row.bar}
+            tone={directionTones[row.direction]}
+          />
+        ))}
+      </View>
+    );
+  }
+
+  const rowHeight = ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const cellStyle = [styles.cell, { height: rowHeight }];
+  return (
+    <View style={styles.columns}>
+      <View>
+        {rows.map(({ key, label }) => (
+          <View key={key} style={cellStyle}>
+            <AppText variant="bodyStrong">{label}</AppText>
+          </View>
+        ))}
+      </View>
+      <View style={styles.plot}>
+        <BarPlot
+          bars={rows.map(({ bar, direction }) => ({ ...bar, tone: directionTones[direction] }))}
+          rowHeight={rowHeight}
+          barHeight={BAR_HEIGHT}
+        />
+      </View>
+      <View>
+        {rows.map((row) => (
+          <View key={row.key} style={cellStyle}>
+            {renderValue(row)}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.md, paddingTop: spacing.xs },
+  columns: { flexDirection: 'row', gap: spacing.md },
+  plot: { flex: 1 },
+  cell: { justifyContent: 'center' },
+});

@@ -1,0 +1,133 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { GroupedRow } from '@/components/ui/GroupedRow';
+import { Icon } from '@/components/ui/Icon';
+import { PercentText } from '@/components/ui/PercentText';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { TickerTile } from '@/components/ui/TickerTile';
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+import { getSimilarEpisodes, isOppositeToHistory } from '@/domain/history';
+import { describeBenchmarkHistory, OPPOSITE_LABEL } from '@/domain/historyText';
+import { getHoldingKey } from '@/domain/holding';
+import { formatPercent, formatWeight } from '@/domain/percent';
+import { UNRECOGNISED_LABEL } from '@/domain/resultText';
+import type { ResultHolding, ResultView } from '@/domain/resultView';
+import { useLocale } from '@/hooks/useLocale';
+import { BenchmarkPanel } from './BenchmarkPanel';
+import { HoldingReasoning } from './HoldingReasoning';
+
+export type ProjectionRowProps = {
+  holding: ResultHolding;
+  view: ResultView;
+  isFirst: boolean;
+  isLast: boolean;
+  isExpanded: boolean;
+  onToggle: (holdingKey: string) => void;
+};
+
+export const ProjectionRow = memo(function ProjectionRow({
+  holding,
+  view,
+  isFirst,
+  isLast,
+  isExpanded,
+  onToggle,
+}: ProjectionRowProps): ReactElement {
+  const locale = useLocale();
+  const { ticker, exchange, assetName, direction, pctChange, confidence } = holding;
+  const episodes = getSimilarEpisodes(view.assumptions);
+  const isOpposite = isOppositeToHistory(holding, episodes);
+  const weightText = formatWeight(holding.weightPct, locale);
+  const accessibleParts = [
+    `${ticker} on ${exchange}`,
+    assetName ?? UNRECOGNISED_LABEL,
+    `${weightText} of the portfolio`,
+    `${direction} ${formatPercent(pctChange, locale)}`,
+    `confidence ${confidence} out of 100`,
+    isOpposite && OPPOSITE_LABEL,
+  ];
+
+  return (
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      <PressableSurface
+        aria-label={accessibleParts.filter(Boolean).join(', ')}
+        aria-expanded={isExpanded}
+        onPress={() => onToggle(getHoldingKey(holding))}
+        style={styles.row}
+      >
+        {holding.assetType && <TickerTile ticker={ticker} assetType={holding.assetType} />}
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <View style={styles.title}>
+              <AppText variant="rowTitle">{ticker}</AppText>
+              <AppText variant="caption" tone="secondary" style={styles.weight}>
+                {weightText}
+              </AppText>
+            </View>
+            <PercentText pct={pctChange} hasArrow />
+          </View>
+          <View style={styles.line}>
+            <AppText variant="caption" tone="secondary" style={styles.name}>
+              {assetName ? `${assetName} · ${exchange}` : exchange}
+            </AppText>
+            <Badge tone="ai" label={`${confidence} confidence`} />
+          </View>
+          {assetName === null && (
+            <Badge
+              tone="warning"
+              icon="help-circle"
+              label={UNRECOGNISED_LABEL}
+              style={styles.mark}
+            />
+          )}
+          {isOpposite && (
+            <Badge tone="warning" icon="shuffle" label={OPPOSITE_LABEL} style={styles.mark} />
+          )}
+        </View>
+        <View style={styles.chevron}>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.textSecondary} />
+        </View>
+      </PressableSurface>
+      {isExpanded && (
+        <View style={styles.reasoning}>
+          <HoldingReasoning projection={holding} baseCurrency={view.baseCurrency} />
+          <BenchmarkPanel history={describeBenchmarkHistory(holding, episodes)} />
+        </View>
+      )}
+    </GroupedRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
+  lines: { flex: 1, gap: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    flexShrink: 1,
+    columnGap: spacing.xs,
+  },
+  weight: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%', paddingTop: spacing.xxs },
+  mark: { alignSelf: 'flex-start', marginTop: spacing.xxs },
+  chevron: { marginTop: spacing.md, marginLeft: -spacing.xs },
+  reasoning: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
