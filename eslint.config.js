@@ -46,6 +46,11 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    // Only Metro needs literal variable names, and these directories run in Node.
+    files: ['{functions,scripts,bench,test}/**', 'dev/functions/**', 'app.config.ts'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
   { files: APP_FILES, ignores: TEST_FILES, rules: hermesRules },
   { ignores: TEST_FILES, extends: importRules },
   {

@@ -11,7 +11,9 @@ const ALLOWED_IMPORTS = {
 };
 
 /** Modules that a layer may import although their directory is not allowed. */
-const ALLOWED_MODULES = { components: { lib: ['haptics.ts'], hooks: ['useLocale.ts'] } };
+const ALLOWED_MODULES = {
+  components: { lib: ['haptics.ts'], hooks: ['useAsyncAction.ts', 'useLocale.ts'] },
+};
 
 const LAYERS = Object.keys(ALLOWED_IMPORTS);
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'bench', 'scripts'];

@@ -43,8 +43,9 @@ export async function startMetro(supervisor: Supervisor, options: MetroOptions):
         // A lazy bundle's URL cannot address a module outside dev/.
         EXPO_NO_METRO_LAZY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
-        // Skips the download of the standalone React Native DevTools and the Bonjour broadcast.
-        EXPO_UNSTABLE_HEADLESS: '1',
+        // Headless mode omits the QR code, the key commands and the React Native DevTools download.
+        EXPO_UNSTABLE_HEADLESS: String(!(isInteractive && process.stdout.isTTY)),
+        EXPO_UNSTABLE_BONJOUR: String(isLan),
         EXPO_PUBLIC_AUTH_EMULATOR_PORT: String(ports.auth),
         EXPO_PUBLIC_FUNCTIONS_EMULATOR_PORT: String(ports.functions),
       },

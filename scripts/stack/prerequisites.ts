@@ -11,7 +11,7 @@ const INSTALL_INSTRUCTIONS = {
 
 /** Returns the path of a required program, from PATH or from a variable such as CHROMIUM_PATH. */
 export function requireProgram(name: keyof typeof INSTALL_INSTRUCTIONS): string {
-  const searchDirectories = (process.env.PATH ?? '').split(path.delimiter);
+  const searchDirectories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const programPath =
     (name === 'chromium' && process.env.CHROMIUM_PATH) ||
     searchDirectories.map((directory) => path.join(directory, name)).find(existsSync);

@@ -14,23 +14,9 @@ const CHROMIUM_FLAGS = [
   '--disable-component-update',
   '--disable-sync',
   '--disable-quic',
+  // Phones position glyphs without hinting.
+  '--font-render-hinting=none',
 ];
-
-// react-native-web's system font stack resolves to "Segoe UI" before any font that Linux has.
-// Inter is the closest match for the phones' system fonts.
-const INTER_FACES = {
-  400: 'Regular',
-  500: 'Medium',
-  600: 'SemiBold',
-  700: 'Bold',
-  800: 'ExtraBold',
-};
-const SYSTEM_FONT_CSS = Object.entries(INTER_FACES)
-  .map(
-    ([weight, face]) =>
-      `@font-face { font-family: "Segoe UI"; font-weight: ${weight}; src: local("Inter-${face}"); }`,
-  )
-  .join('\n');
 
 let browserPromise: Promise<Browser> | undefined;
 
@@ -46,6 +32,7 @@ export async function openPage(viewport: ViewportSize = PHONE_VIEWPORT): Promise
   browserPromise ??= chromium.launch({
     executablePath: requireProgram('chromium'),
     args: CHROMIUM_FLAGS,
+    env: { ...process.env, FONTCONFIG_FILE: path.join(__dirname, 'fonts.conf') },
   });
   const browser = await browserPromise;
   const context = await browser.newContext({
@@ -57,11 +44,6 @@ export async function openPage(viewport: ViewportSize = PHONE_VIEWPORT): Promise
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
-  await context.addInitScript(`{
-    const styleSheet = new CSSStyleSheet();
-    styleSheet.replaceSync(${JSON.stringify(SYSTEM_FONT_CSS)});
-    document.adoptedStyleSheets.push(styleSheet);
-  }`);
   return context.newPage();
 }
 
