@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { createDeviceConnectivity } from './connectivity';
+import { subscribeToForeground } from './foreground';
 import type { AppServices } from './services';
 
 type DeviceServices = Omit<AppServices, 'api' | 'session' | 'crashReporter' | 'config'>;
@@ -13,5 +14,6 @@ export function createDeviceServices(): DeviceServices {
     connectivity: createDeviceConnectivity(),
     locale: getLocales()[0].languageTag,
     createId: randomUUID,
+    subscribeToForeground,
   };
 }

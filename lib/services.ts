@@ -55,4 +55,6 @@ export interface AppServices {
   /** The BCP 47 tag for numbers and dates. */
   locale: string;
   createId(): string;
+  /** Calls `listener` whenever the app returns to the foreground. */
+  subscribeToForeground(listener: () => void): Unsubscribe;
 }

@@ -1,12 +1,19 @@
 import type { AppServices, KeyValueStorage } from '@/lib/services';
 import { createUserStorage } from '@/lib/userStorage';
+import { createFxStore, type FxStore } from './fxStore';
+import type { SyncStore } from './sync/syncState';
+import { createSyncStore } from './sync/syncStore';
 import type { UserScope } from './userScope';
 
 export interface UserStores {
   userId: string;
   storage: KeyValueStorage;
+  sync: SyncStore;
+  fx: FxStore;
   /** Stops every store. The user's stored keys remain. */
   dispose(): void;
+  /** Stops every store, removes the user's keys with any unsent edits, and ends the session. */
+  signOutAndClear(): Promise<void>;
 }
 
 /** Creates and starts the stores of one signed-in user. */
@@ -16,9 +23,27 @@ export function createUserStores(services: AppServices, userId: string): UserSto
   const storage = createUserStorage(services.storage, userId, signal);
   const scope: UserScope = { services, userId, storage, signal };
 
+  async function signOutAndClear(): Promise<void> {
+    controller.abort();
+    try {
+      const keys = await storage.getAllKeys();
+      await Promise.all(keys.map((key) => storage.removeItem(key)));
+    } finally {
+      await services.session.signOut();
+    }
+  }
+
+  const sync = createSyncStore(scope, {
+    onAccountDeleted: () => void signOutAndClear().catch(services.crashReporter.reportError),
+    getDeviceTimeMs: () => Date.now(),
+  });
+
   return {
     userId,
     storage: scope.storage,
+    sync,
+    fx: createFxStore(scope, sync),
     dispose: () => controller.abort(),
+    signOutAndClear,
   };
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { fxContracts } from './fx';
 import { scenarioContracts } from './scenarios';
+import { syncContracts } from './sync';
 
 interface Contract {
   input: z.ZodType;
@@ -14,6 +15,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 export const CONTRACTS = {
   ...fxContracts,
   ...scenarioContracts,
+  ...syncContracts,
 } satisfies Record<string, Contract>;
 
 export type CallableName = keyof typeof CONTRACTS;

@@ -9,7 +9,7 @@ export const ROOT_COLLECTIONS = [
 ] as const;
 
 /** The subcollections of `users/{userId}`. */
-export const USER_COLLECTIONS = ['portfolios', 'runs', 'savedResults'] as const;
+export const USER_COLLECTIONS = ['portfolios', 'devices', 'runs', 'savedResults'] as const;
 
 export function getRootCollection(
   firestore: Firestore,

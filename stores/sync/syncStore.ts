@@ -1,0 +1,194 @@
+import { createStore } from 'zustand';
+import type { Account } from '@/domain/account';
+import type { CallableOutput } from '@/domain/api/contracts';
+import { AppError, type ErrorCode } from '@/domain/errors';
+import type { Portfolio } from '@/domain/portfolio';
+import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import { getMutationId, MAX_BATCH_SIZE, mutationSchema } from '@/domain/sync/mutation';
+import { prepareEdit } from '@/domain/sync/prepareEdit';
+import { collectRejectedEdits, isRejected, type QueueEntry } from '@/domain/sync/queue';
+import {
+  applyPendingEdits,
+  applyPull,
+  EMPTY_SNAPSHOT,
+  selectNewerAccount,
+} from '@/domain/sync/snapshot';
+import { subscribeToRefreshTriggers } from '../refreshTriggers';
+import type { UserScope } from '../userScope';
+import { loadQueue, removeQueueEntries, saveQueueEntry } from './queueStorage';
+import { loadSnapshot, saveSnapshot } from './snapshotStorage';
+import { createSyncScheduler } from './syncScheduler';
+import { INITIAL_SYNC_DATA, type SyncState, type SyncStore } from './syncState';
+import { createTaskQueue } from './taskQueue';
+
+interface SyncStoreOptions {
+  onAccountDeleted(): void;
+  getDeviceTimeMs(): number;
+}
+
+/** Creates the store of one user's portfolios and account, loads its cache and starts syncing. */
+export function createSyncStore(
+  scope: UserScope,
+  { onAccountDeleted, getDeviceTimeMs }: SyncStoreOptions,
+): SyncStore {
+  const { services, userId, storage, signal } = scope;
+  const deviceId = services.createId();
+  /** Every change of the snapshot or the queue runs here, together with its storage writes. */
+  const updateQueue = createTaskQueue();
+  const scheduler = createSyncScheduler(scope, runSync, handleSyncFailure);
+  let snapshot = EMPTY_SNAPSHOT;
+  let storedPortfolios: readonly Portfolio[] = [];
+  /** Entries that the server has merged, and that stay stored until the snapshot is. */
+  let acknowledgedIds: string[] = [];
+  let lastSequenceNumber = 0;
+  let isHydrated = false;
+
+  const store = createStore<SyncState>(() => ({
+    ...INITIAL_SYNC_DATA,
+    submitEdit,
+    synchronise: scheduler.synchronise,
+    dismissRejectedEdit,
+    dismissUnreadableEdits,
+    applyAccount,
+    getServerTime,
+  }));
+
+  function getServerTime(): Date {
+    return new Date(getDeviceTimeMs() + snapshot.serverOffsetMs);
+  }
+
+  function assertSessionIsActive(): void {
+    if (signal.aborted) throw new AppError('unauthenticated', 'The session has ended');
+  }
+
+  /** A full disk is expected, and costs only a refetch or a resend. */
+  function handleStorageError(error: unknown): void {
+    if (!(error instanceof AppError)) services.crashReporter.reportError(error);
+  }
+
+  async function hydrate(): Promise<void> {
+    const [storedSnapshot, queue] = await Promise.all([loadSnapshot(storage), loadQueue(storage)]);
+    const pendingEntries = queue.entries.filter((entry) => !isRejected(entry));
+    snapshot = storedSnapshot;
+    storedPortfolios = snapshot.portfolios;
+    lastSequenceNumber = queue.entries.at(-1)?.sequenceNumber ?? 0;
+    isHydrated = true;
+    store.setState({
+      account: snapshot.account,
+      portfolios: applyPendingEdits(snapshot.portfolios, pendingEntries),
+      pendingEntries,
+      rejectedEdits: queue.entries.filter(isRejected),
+      unreadableIds: queue.unreadableIds,
+    });
+    if (queue.unreadableIds.length > 0) {
+      const message = `${queue.unreadableIds.length} stored queue entries are unreadable`;
+      services.crashReporter.reportError(new Error(message));
+    }
+  }
+
+  /** Runs `update` exclusively, once the stored state is loaded, unless the session has ended. */
+  function runUpdate<T>(update: () => Promise<T> | T): Promise<T> {
+    return updateQueue.enqueue(async () => {
+      if (!isHydrated) await hydrate();
+      assertSessionIsActive();
+      return update();
+    });
+  }
+
+  async function persistSnapshot(): Promise<void> {
+    await saveSnapshot(storage, snapshot, storedPortfolios);
+    storedPortfolios = snapshot.portfolios;
+    await removeQueueEntries(storage, acknowledgedIds);
+    acknowledgedIds = [];
+  }
+
+  async function enqueueEdit(edit: PortfolioEdit): Promise<void> {
+    const preparedEdit = prepareEdit(edit, store.getState(), getServerTime());
+    if (!preparedEdit) return;
+
+    lastSequenceNumber += 1;
+    const key = { deviceId, sequenceNumber: lastSequenceNumber };
+    const id = getMutationId(key);
+    const entry: QueueEntry = { schemaVersion: 1, id, ...key, ...preparedEdit, errorCode: null };
+    await saveQueueEntry(storage, entry);
+    store.setState(({ portfolios, pendingEntries }) => ({
+      portfolios: applyPendingEdits(portfolios, [entry]),
+      pendingEntries: [...pendingEntries, entry],
+    }));
+  }
+
+  async function submitEdit(edit: PortfolioEdit): Promise<void> {
+    await runUpdate(() => enqueueEdit(edit));
+    scheduler.synchroniseInBackground();
+  }
+
+  async function applyResponse(
+    batch: readonly QueueEntry[],
+    response: CallableOutput<'sync'>,
+  ): Promise<void> {
+    const state = store.getState();
+    const pendingEntries = state.pendingEntries.slice(batch.length);
+    const rejectedEdits = collectRejectedEdits(batch, response.rejections, state.rejectedEdits);
+    const rejectedIds = rejectedEdits.map(({ id }) => id);
+    snapshot = applyPull(snapshot, response, getDeviceTimeMs());
+    acknowledgedIds.push(...batch.map(({ id }) => id).filter((id) => !rejectedIds.includes(id)));
+    store.setState({
+      account: snapshot.account,
+      portfolios: applyPendingEdits(snapshot.portfolios, pendingEntries),
+      pendingEntries,
+      rejectedEdits: [...state.rejectedEdits, ...rejectedEdits],
+      syncErrorCode: null,
+    });
+
+    // A rejection that cannot be stored stays stored as pending, and the server repeats it.
+    for (const entry of rejectedEdits)
+      await saveQueueEntry(storage, entry).catch(handleStorageError);
+    await persistSnapshot().catch(handleStorageError);
+  }
+
+  async function runSync(): Promise<void> {
+    const pendingEntries = await runUpdate(() => store.getState().pendingEntries);
+    const batch = pendingEntries.slice(0, MAX_BATCH_SIZE);
+    const mutations = batch.map((entry) => mutationSchema.parse(entry));
+    const response = await services.api.call('sync', {
+      userId,
+      cursor: snapshot.cursor,
+      mutations,
+    });
+    await runUpdate(() => applyResponse(batch, response));
+    if (pendingEntries.length > batch.length) await runSync();
+  }
+
+  function handleSyncFailure(syncErrorCode: ErrorCode): void {
+    store.setState({ syncErrorCode });
+    if (syncErrorCode === 'account_deleted') onAccountDeleted();
+  }
+
+  function applyAccount(account: Account): void {
+    runUpdate(() => {
+      snapshot = { ...snapshot, account: selectNewerAccount(snapshot.account, account) };
+      store.setState({ account: snapshot.account });
+      return persistSnapshot();
+    }).catch(handleStorageError);
+  }
+
+  function dismissRejectedEdit(id: string): void {
+    runUpdate(() => {
+      const rejectedEdits = store.getState().rejectedEdits.filter((entry) => entry.id !== id);
+      store.setState({ rejectedEdits });
+      return removeQueueEntries(storage, [id]);
+    }).catch(handleStorageError);
+  }
+
+  function dismissUnreadableEdits(): void {
+    runUpdate(() => {
+      const { unreadableIds } = store.getState();
+      store.setState({ unreadableIds: [] });
+      return removeQueueEntries(storage, unreadableIds);
+    }).catch(handleStorageError);
+  }
+
+  subscribeToRefreshTriggers(scope, scheduler.synchroniseInBackground);
+  scheduler.synchroniseInBackground();
+  return store;
+}
