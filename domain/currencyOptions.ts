@@ -35,3 +35,7 @@ export function searchCurrencies(currencies: readonly string[], query: string): 
   );
   return [...new Set([...codeMatches, ...nameMatches])];
 }
+
+export function getDefaultBaseCurrency(locale: string): string {
+  return locale.split('-').includes('AU') ? 'AUD' : 'USD';
+}

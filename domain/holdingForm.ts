@@ -29,7 +29,8 @@ export interface HoldingForm {
   note: string;
 }
 
-export type HoldingFormErrors = Partial<Record<keyof Holding, string>>;
+export type HoldingFormField = keyof HoldingForm & keyof Holding;
+export type HoldingFormErrors = Partial<Record<HoldingFormField, string>>;
 
 export type HoldingFormResult =
   { status: 'valid'; holding: Holding } | { status: 'invalid'; errors: HoldingFormErrors };
@@ -182,7 +183,7 @@ export function parseHoldingForm(
   if (quantity.error) errors.quantity = quantity.error;
   if (unitPrice.error) errors.unitPrice = unitPrice.error;
   for (const { path, message } of parsed.error?.issues ?? []) {
-    errors[path[0] as keyof Holding] ??= message;
+    errors[path[0] as HoldingFormField] ??= message;
   }
   return { status: 'invalid', errors };
 }

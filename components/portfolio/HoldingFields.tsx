@@ -9,6 +9,7 @@ import {
   selectExchange,
   type HoldingForm,
   type HoldingFormErrors,
+  type HoldingFormField,
 } from '@/domain/holdingForm';
 import { CurrencyField } from './CurrencyField';
 import { ExchangeField } from './ExchangeField';
@@ -30,7 +31,7 @@ export type HoldingFieldsProps = {
   currencies: readonly string[];
   onChange: (form: HoldingForm) => void;
   /** Called when a text field loses focus, so that the caller can start to show its error. */
-  onBlurField?: (field: keyof HoldingFormErrors) => void;
+  onBlurField?: (field: HoldingFormField) => void;
 };
 
 /** Every field of a holding except its note. */

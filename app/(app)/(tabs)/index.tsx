@@ -1,6 +1,123 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FxFootnote } from '@/components/portfolio/FxFootnote';
+import { FxNotice } from '@/components/portfolio/FxNotice';
+import { LoadFailure } from '@/components/portfolio/LoadFailure';
+import { PortfolioCard } from '@/components/portfolio/PortfolioCard';
+import { PortfolioListSkeleton } from '@/components/portfolio/PortfolioListSkeleton';
+import { SyncNotices } from '@/components/portfolio/SyncNotices';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { screenStyles } from '@/components/ui/screenStyles';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+import { PLAN_LIMITS } from '@/domain/account';
+import { useFxNotice } from '@/hooks/portfolio/useFxNotice';
+import { useRefresh } from '@/hooks/portfolio/useRefresh';
+import { useSyncNotices } from '@/hooks/portfolio/useSyncNotices';
+import { useAccount } from '@/hooks/useAccount';
+import { usePortfolios } from '@/hooks/usePortfolios';
 
-export default function Route(): ReactElement {
-  return <Text>(app)/(tabs)/index</Text>;
+const cardNavigation = {
+  onOpen: (portfolioId: string) => router.navigate(`/portfolio/${portfolioId}`),
+  onOpenResult: (runId: string) => router.navigate(`/result/${runId}`),
+  onRunScenario: (portfolioId: string) =>
+    router.navigate(`/scenario/new?portfolioId=${portfolioId}`),
+  onAddHolding: (portfolioId: string) => router.navigate(`/portfolio/${portfolioId}/holding`),
+};
+
+export default function PortfoliosScreen(): ReactElement {
+  const portfolios = usePortfolios();
+  const plan = useAccount()?.plan ?? 'free';
+  const syncNotices = useSyncNotices();
+  const fxNotice = useFxNotice();
+  const { refresh, isRefreshing } = useRefresh();
+  const { loadStatus, isOnline, syncErrorCode, pendingEdits } = syncNotices;
+  const pendingPortfolioIds = new Set(pendingEdits.map(({ portfolioId }) => portfolioId));
+
+  function startNewPortfolio(): void {
+    const isAtLimit = portfolios.length >= PLAN_LIMITS[plan].portfolioCount;
+    router.navigate(isAtLimit ? '/paywall?reason=portfolio_limit' : '/portfolio/new');
+  }
+
+  if (loadStatus !== 'ready') {
+    return (
+      <Screen kind="tab" header={<TabHeader title="Portfolios" />}>
+        {loadStatus === 'loading' ? (
+          <PortfolioListSkeleton />
+        ) : (
+          <LoadFailure
+            isOnline={isOnline}
+            errorCode={syncErrorCode}
+            isRetrying={isRefreshing}
+            onRetry={refresh}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      kind="tab"
+      isScrollable={false}
+      header={
+        <TabHeader
+          title="Portfolios"
+          subtitle={portfolios.length > 0 ? 'Prices as you entered them' : undefined}
+          action={<Button size="compact" icon="plus" label="New" onPress={startNewPortfolio} />}
+        />
+      }
+    >
+      <FlatList
+        data={portfolios}
+        keyExtractor={({ id }) => id}
+        indicatorStyle="white"
+        contentContainerStyle={[screenStyles.content, styles.content]}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            tintColor={colors.textSecondary}
+            colors={[colors.actionText]}
+            progressBackgroundColor={colors.raised}
+          />
+        }
+        ListHeaderComponentStyle={styles.notices}
+        ListHeaderComponent={
+          <>
+            <SyncNotices {...syncNotices} />
+            <FxNotice {...fxNotice} portfolios={portfolios} />
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="pie-chart"
+            title="Add your first portfolio."
+            message="Enter what you hold, then see how it might react to any market event."
+            action={{ label: 'Create a portfolio', icon: 'plus', onPress: startNewPortfolio }}
+          />
+        }
+        ListFooterComponent={<FxFootnote {...fxNotice} portfolios={portfolios} />}
+        renderItem={({ item }) => (
+          <PortfolioCard
+            {...cardNavigation}
+            portfolio={item}
+            fxRates={fxNotice.fxRates}
+            isFxLoading={fxNotice.status === 'loading'}
+            isPending={pendingPortfolioIds.has(item.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // The gap after the list header is the top padding while there is no notice.
+  content: { gap: spacing.md, paddingTop: 0 },
+  notices: { gap: spacing.md },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { TickerTile } from '@/components/ui/TickerTile';
+import { spacing } from '@/constants/layout';
+import type { HoldingFigures } from '@/domain/holdingFigures';
+import { describeListing, describePosition } from '@/domain/holdingText';
+import { useLocale } from '@/hooks/useLocale';
+import { PendingMarker } from './PendingMarker';
+
+/** Below this window width, at the default text size, the figures need the tile's space. */
+const MIN_WIDTH_WITH_TILE = 385;
+
+export type HoldingRowContentProps = HoldingFigures & { isPending: boolean };
+
+export function HoldingRowContent({
+  holding,
+  valueText,
+  weightText,
+  isPending,
+}: HoldingRowContentProps): ReactElement {
+  const locale = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+
+  return (
+    <>
+      {width / fontScale >= MIN_WIDTH_WITH_TILE && (
+        <TickerTile ticker={holding.ticker} assetType={holding.assetType} />
+      )}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <View style={styles.listing}>
+            <AppText variant="rowTitle">{holding.ticker}</AppText>
+            <AppText variant="caption" tone="secondary" style={styles.shrinkable}>
+              {describeListing(holding)}
+            </AppText>
+          </View>
+          <AppText variant="rowTitle" style={styles.shrinkable}>
+            {valueText}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="caption" tone="secondary" style={styles.position}>
+            {describePosition(holding, locale)}
+          </AppText>
+          {isPending && <PendingMarker />}
+          <AppText variant="caption" tone="secondary">
+            {weightText ?? '—'}
+          </AppText>
+        </View>
+      </View>
+    </>
+  );
+}
+
+// A line wraps when its two sides do not fit, so no figure is ever truncated.
+const styles = StyleSheet.create({
+  lines: { flex: 1, gap: spacing.xxs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.xs,
+  },
+  listing: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  position: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
+});

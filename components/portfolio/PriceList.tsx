@@ -1,0 +1,70 @@
+import { useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { FlatList, StyleSheet, type TextInput } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { screenStyles } from '@/components/ui/screenStyles';
+import { spacing } from '@/constants/layout';
+import type { Holding } from '@/domain/holding';
+import { formatAge } from '@/domain/textFormat';
+import { PriceRow, type PriceRowProps } from './PriceRow';
+
+export type PriceListHandle = { focusRow: (index: number) => void };
+
+export type PriceListProps = Pick<PriceRowProps, 'isSubmitted' | 'getDraft' | 'onChangeDraft'> & {
+  holdings: readonly Holding[];
+  now: Date;
+  ref?: Ref<PriceListHandle>;
+};
+
+export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): ReactElement {
+  const listRef = useRef<FlatList<Holding>>(null);
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+
+  const registerInput = useCallback((index: number, input: TextInput | null): void => {
+    inputsRef.current[index] = input;
+  }, []);
+
+  const focusRow = useCallback((index: number): void => {
+    const input = inputsRef.current[index];
+    if (!input) return;
+    input.focus();
+    listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }, []);
+
+  useImperativeHandle(ref, () => ({ focusRow }), [focusRow]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={holdings}
+      keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
+      // A clipped input cannot take focus on Android.
+      removeClippedSubviews={false}
+      onScrollToIndexFailed={({ index, averageItemLength }) =>
+        listRef.current?.scrollToOffset({ offset: index * averageItemLength })
+      }
+      indicatorStyle="white"
+      contentContainerStyle={screenStyles.content}
+      ListHeaderComponent={
+        <AppText tone="secondary" style={styles.introduction}>
+          Type today’s price over each one that has moved.
+        </AppText>
+      }
+      renderItem={({ item, index }) => (
+        <PriceRow
+          {...rowProps}
+          holding={item}
+          ageText={formatAge(item.priceUpdatedAt, now)}
+          index={index}
+          isLast={index === holdings.length - 1}
+          onInputRef={registerInput}
+          onFocusInput={focusRow}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingBottom: spacing.lg },
+});

@@ -1,0 +1,100 @@
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { GroupedRow } from '@/components/ui/GroupedRow';
+import { PercentText } from '@/components/ui/PercentText';
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/layout';
+import { Decimal } from '@/domain/decimal';
+import type { Holding } from '@/domain/holding';
+import { formatPriceInput, parseUnitPrice } from '@/domain/holdingForm';
+import { formatUnitPrice } from '@/domain/money';
+import { calculateChangePct } from '@/domain/percent';
+import { useLocale } from '@/hooks/useLocale';
+
+export type PriceRowProps = {
+  holding: Holding;
+  ageText: string;
+  index: number;
+  isLast: boolean;
+  /** Restores typed text when the list mounts the row again. */
+  getDraft: (holdingId: string) => string | undefined;
+  onChangeDraft: (holdingId: string, text: string) => void;
+  onInputRef: (index: number, input: TextInput | null) => void;
+  onFocusInput: (index: number) => void;
+  isSubmitted: boolean;
+};
+
+/** Holds its own text, so that typing renders no other row. */
+export const PriceRow = memo(function PriceRow({
+  holding,
+  ageText,
+  index,
+  isLast,
+  isSubmitted,
+  getDraft,
+  onChangeDraft,
+  onInputRef,
+  onFocusInput,
+}: PriceRowProps): ReactElement {
+  const locale = useLocale();
+  const { id, ticker, exchange, currency, unitPrice } = holding;
+  const [draft, setDraft] = useState(() => getDraft(id));
+  const [hasBlurred, setHasBlurred] = useState(false);
+  const text = draft ?? formatPriceInput(holding, locale);
+  const { value, error } = parseUnitPrice(text, currency, locale);
+  const isChanged = value !== null && !Decimal(value).eq(unitPrice);
+
+  function changeText(newText: string): void {
+    setDraft(newText);
+    onChangeDraft(id, newText);
+  }
+
+  return (
+    <GroupedRow isFirst={index === 0} isLast={isLast} style={styles.row}>
+      <View style={styles.labels}>
+        <AppText variant="rowTitle">
+          {ticker}
+          <AppText variant="caption" tone="secondary">{` ${exchange} · ${currency}`}</AppText>
+        </AppText>
+        {isChanged ? (
+          <AppText variant="caption" tone="secondary">
+            <PercentText pct={calculateChangePct(unitPrice, value)} variant="captionStrong" />
+            {` from ${formatUnitPrice(unitPrice, currency, locale)}`}
+          </AppText>
+        ) : (
+          <AppText variant="caption" tone="secondary">{`Entered ${ageText}`}</AppText>
+        )}
+      </View>
+      <TextField
+        ref={(input) => onInputRef(index, input)}
+        label={`Price of ${ticker} on ${exchange} in ${currency}`}
+        isLabelHidden
+        value={text}
+        error={hasBlurred || isSubmitted ? error : null}
+        onChangeText={changeText}
+        onBlur={() => setHasBlurred(true)}
+        selectTextOnFocus
+        inputMode="decimal"
+        returnKeyType={isLast ? 'done' : 'next'}
+        submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+        onSubmitEditing={() => onFocusInput(index + 1)}
+        style={styles.field}
+        inputStyle={styles.input}
+      />
+    </GroupedRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  labels: { flex: 1, gap: spacing.xxs },
+  field: { width: '44%' },
+  input: { paddingHorizontal: spacing.md, textAlign: 'right' },
+});

@@ -1,0 +1,61 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { colors, getTint } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+
+const DELETE_DISTANCE = 120;
+
+/** Leaves the screen's left edge to the system's back gesture. */
+const SWIPE_HIT_SLOP = { left: -spacing.xxxl };
+
+export type SwipeToDeleteProps = { onDelete: () => Promise<void>; children: ReactNode };
+
+function renderDeleteAction(): ReactElement {
+  return (
+    <View aria-hidden style={styles.action}>
+      <Icon name="trash-2" color={colors.loss} />
+      <AppText variant="bodyStrong" tone="loss">
+        Delete
+      </AppText>
+    </View>
+  );
+}
+
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  async function deleteRow(): Promise<void> {
+    await onDelete();
+    // The row is still mounted only if the deletion failed.
+    swipeableRef.current?.reset();
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      hitSlop={SWIPE_HIT_SLOP}
+      rightThreshold={DELETE_DISTANCE}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpen={() => void deleteRow()}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: getTint('loss'),
+  },
+});

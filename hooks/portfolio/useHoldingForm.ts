@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import type { Holding } from '@/domain/holding';
+import {
+  createEmptyHoldingForm,
+  createHoldingForm,
+  parseHoldingForm,
+  type HoldingForm,
+  type HoldingFormErrors,
+  type HoldingFormField,
+} from '@/domain/holdingForm';
+import type { Portfolio } from '@/domain/portfolio';
+import { playErrorHaptic } from '@/lib/haptics';
+import { useLocale } from '../useLocale';
+import { useServices } from '../useServices';
+import { useUserStores } from '../useUserStores';
+
+interface HoldingFormState {
+  form: HoldingForm;
+  setForm: (form: HoldingForm) => void;
+  otherHoldings: Holding[];
+  hasChanges: boolean;
+  /** The errors of the fields that the user has filled in and left, or of all after a submit. */
+  visibleErrors: HoldingFormErrors;
+  markFieldVisited: (field: HoldingFormField) => void;
+  /** Returns the holding, or shows every error and returns null. */
+  validateHolding: () => Holding | null;
+}
+
+/** Holds the editor's text for `original`, or for a new holding when it is undefined. */
+export function useHoldingForm(
+  portfolio: Portfolio,
+  original: Holding | undefined,
+): HoldingFormState {
+  const locale = useLocale();
+  const { createId } = useServices();
+  const { getServerTime } = useUserStores().sync.getState();
+  const [holdingId] = useState(() => original?.id ?? createId());
+  const [initialForm] = useState(() =>
+    original ? createHoldingForm(original, locale) : createEmptyHoldingForm(portfolio.baseCurrency),
+  );
+  const [form, setForm] = useState(initialForm);
+  const [visitedFields, setVisitedFields] = useState<ReadonlySet<string>>(new Set());
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  const otherHoldings = portfolio.holdings.filter(({ id }) => id !== holdingId);
+  const context = { holdingId, original, otherHoldings, locale };
+  const result = parseHoldingForm(form, { ...context, now: getServerTime() });
+  const errorEntries = Object.entries(result.status === 'invalid' ? result.errors : {});
+
+  function markFieldVisited(field: HoldingFormField): void {
+    if (form[field] !== '') setVisitedFields(new Set(visitedFields).add(field));
+  }
+
+  function validateHolding(): Holding | null {
+    if (result.status === 'valid') return result.holding;
+    setIsSubmitted(true);
+    playErrorHaptic();
+    return null;
+  }
+
+  return {
+    form,
+    setForm,
+    otherHoldings,
+    hasChanges: JSON.stringify(form) !== JSON.stringify(initialForm),
+    visibleErrors: Object.fromEntries(
+      errorEntries.filter(([field]) => isSubmitted || visitedFields.has(field)),
+    ),
+    markFieldVisited,
+    validateHolding,
+  };
+}
