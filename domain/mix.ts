@@ -1,12 +1,11 @@
 import { Decimal, type DecimalString } from './decimal';
-import type { Episode } from './episodes';
-import { getSimilarEpisodes, rankHistoricalReturns } from './history';
 import { getHoldingKey } from './holding';
-import { sortHoldings } from './resultHoldings';
+import { getHoldingLabel, sortHoldings } from './resultHoldings';
 import type { ResultHolding, ResultView } from './resultView';
 
 export interface MixHolding extends Omit<ResultHolding, 'changeAmount'> {
   key: string;
+  label: string;
   originalWeightPct: DecimalString;
 }
 
@@ -24,6 +23,7 @@ export function createMix({ baseCurrency, holdings }: ResultView): Mix {
     holdings: sortHoldings(holdings, 'weight').map(({ changeAmount: _amount, ...holding }) => ({
       ...holding,
       key: getHoldingKey(holding),
+      label: getHoldingLabel(holding, holdings),
       originalWeightPct: holding.weightPct,
     })),
     cashPct: '0',
@@ -64,12 +64,4 @@ export function hasCash({ cashPct }: Mix): boolean {
 
 export function isWeightChanged({ weightPct, originalWeightPct }: MixHolding): boolean {
   return !Decimal(weightPct).round(20).eq(Decimal(originalWeightPct).round(20));
-}
-
-/** Returns the similar episodes or, when there are none, the worst one that has a total. */
-export function selectMixEpisodes(view: ResultView): Episode[] {
-  const similarEpisodes = getSimilarEpisodes(view.assumptions);
-  if (similarEpisodes.length > 0) return similarEpisodes;
-  const worstReturn = rankHistoricalReturns(view).find(({ returnPct }) => returnPct !== null);
-  return worstReturn ? [worstReturn.episode] : [];
 }

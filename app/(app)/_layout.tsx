@@ -14,6 +14,14 @@ export default function SignedInLayout(): ReactElement | null {
     <UserStoresContext value={stores}>
       <Stack screenOptions={stackScreenOptions}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen name="result/[runId]/index" options={{ title: 'Result' }} />
+        <Stack.Screen name="result/[runId]/history" options={{ title: 'Past episodes' }} />
+        <Stack.Screen name="result/[runId]/episode" options={{ title: 'Past episode' }} />
+        <Stack.Screen
+          name="result/[runId]/mix"
+          // A full-screen back swipe would compete with the sliders.
+          options={{ title: 'Try a different mix', fullScreenGestureEnabled: false }}
+        />
       </Stack>
     </UserStoresContext>
   );
