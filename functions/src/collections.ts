@@ -3,13 +3,22 @@ import type { CollectionReference, DocumentReference, Firestore } from 'firebase
 export const ROOT_COLLECTIONS = [
   'users',
   'shareLinks',
+  'reports',
   'signInCodes',
   'purchases',
   'fxCache',
+  'rateLimits',
 ] as const;
 
 /** The subcollections of `users/{userId}`. */
-export const USER_COLLECTIONS = ['portfolios', 'devices', 'runs', 'savedResults'] as const;
+export const USER_COLLECTIONS = [
+  'portfolios',
+  'devices',
+  'runs',
+  'savedResults',
+  'runCancellations',
+  'rateLimits',
+] as const;
 
 export function getRootCollection(
   firestore: Firestore,
