@@ -6,7 +6,7 @@ import { timestampSchema } from './time';
 
 export const RUN_TIMEOUT_MS = 90_000;
 
-const runErrorCodeSchema = z.enum([
+export const runErrorCodeSchema = z.enum([
   'invalid_output',
   'refused',
   'timeout',

@@ -1,10 +1,20 @@
+import { createSmtpMailer, readSmtpSettings } from '@/functions/src/auth/smtpMailer';
 import { createFunctions } from '@/functions/src/createFunctions';
 import { createFirebaseDependencies } from '@/functions/src/firebaseDependencies';
 import { createHttpFxFeed, readFxFeedSettings } from '@/functions/src/fx/httpFxFeed';
+import { createChatScenarioModel } from '@/functions/src/scenarios/model/chatScenarioModel';
+import { readModelSettings } from '@/functions/src/scenarios/model/modelSettings';
+import { devMailer } from './devMailer';
 import { fakeFxFeed } from './fakeFxFeed';
+import { createDevModel } from './model/devModel';
 
 // Each service uses its release adapter when it is configured in the environment.
 export = createFunctions(() => ({
   ...createFirebaseDependencies(),
+  scenarioModel: process.env.MODEL_BASE_URL
+    ? createChatScenarioModel(readModelSettings())
+    : createDevModel(async () => 'valid'),
+  mailer: process.env.SMTP_URL ? createSmtpMailer(readSmtpSettings()) : devMailer,
+  signInSecret: 'dev-sign-in-secret',
   fxFeed: process.env.FX_FEED_URL ? createHttpFxFeed(readFxFeedSettings()) : fakeFxFeed,
 }));

@@ -1,6 +1,8 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { Mailer } from './auth/mailer';
 import type { FxFeed } from './fx/fxFeed';
+import type { ScenarioModel } from './scenarios/model/scenarioModel';
 
 /** Everything that differs between the release functions, the dev functions and tests. */
 export interface FunctionDependencies {
@@ -8,4 +10,8 @@ export interface FunctionDependencies {
   auth: Auth;
   getCurrentTime(): Date;
   fxFeed: FxFeed;
+  mailer: Mailer;
+  /** The HMAC key for sign-in codes, and for the addresses in sign-in records. */
+  signInSecret: string;
+  scenarioModel: ScenarioModel;
 }

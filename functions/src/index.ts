@@ -1,8 +1,15 @@
+import { createSmtpMailer, readSmtpSettings } from './auth/smtpMailer';
 import { createFunctions } from './createFunctions';
+import { requireVariable } from './environment';
 import { createFirebaseDependencies } from './firebaseDependencies';
 import { createHttpFxFeed, readFxFeedSettings } from './fx/httpFxFeed';
+import { createChatScenarioModel } from './scenarios/model/chatScenarioModel';
+import { readModelSettings } from './scenarios/model/modelSettings';
 
 export = createFunctions(() => ({
   ...createFirebaseDependencies(),
+  scenarioModel: createChatScenarioModel(readModelSettings()),
+  mailer: createSmtpMailer(readSmtpSettings()),
+  signInSecret: requireVariable('SIGN_IN_SECRET'),
   fxFeed: createHttpFxFeed(readFxFeedSettings()),
 }));

@@ -8,6 +8,8 @@ import { CALLABLES } from '@/functions/src/callables';
 import { getUserReference } from '@/functions/src/collections';
 import type { FunctionDependencies } from '@/functions/src/dependencies';
 import { buildFxRates, buildUser, TEST_TIMESTAMP } from '../builders';
+import { createFakeMailer } from './fakeMailer';
+import { createFakeModel } from '../fakeModel';
 
 /**
  * Runs the real callables in this process against the emulators. Each server has an empty
@@ -22,6 +24,9 @@ export function createTestServer(overrides: Partial<FunctionDependencies> = {}) 
     firestore: getFirestore(app),
     auth: getAuth(app),
     getCurrentTime: () => new Date(currentTimeMs),
+    scenarioModel: createFakeModel(),
+    mailer: createFakeMailer(),
+    signInSecret: 'test-sign-in-secret',
     fxFeed: { fetchRates: async () => ({ rates: buildFxRates().rates, attribution: null }) },
     ...overrides,
   };
