@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { initializeDeviceAuth } from '@/lib/deviceAuth';
 import { createDeviceServices } from '@/lib/deviceServices';
 import type { AppServices } from '@/lib/services';
+import { browserSharing } from './browserSharing';
 import {
   createEmulatorServices,
   DEV_FIREBASE_OPTIONS,
@@ -39,6 +40,7 @@ function createBrowserServices(): PlatformServices {
   return {
     ...createDeviceServices(),
     ...createEmulatorServices(auth, getEmulatorAddresses(window.location.host)),
+    sharing: browserSharing,
   };
 }
 

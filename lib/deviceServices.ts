@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { createDeviceConnectivity } from './connectivity';
+import { deviceSharing } from './deviceSharing';
 import { subscribeToForeground } from './foreground';
 import type { AppServices } from './services';
 
@@ -12,6 +13,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     storage: AsyncStorage,
     connectivity: createDeviceConnectivity(),
+    sharing: deviceSharing,
     locale: getLocales()[0].languageTag,
     createId: randomUUID,
     subscribeToForeground,

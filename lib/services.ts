@@ -36,6 +36,13 @@ export interface CrashReporter {
   reportError(error: unknown): void;
 }
 
+export interface Sharing {
+  /** Opens the system share sheet with a link. */
+  shareLink(url: string): Promise<void>;
+  /** Converts `html` to a PDF named `fileName`, and opens the system share sheet with it. */
+  sharePdf(html: string, fileName: string): Promise<void>;
+}
+
 export interface AppConfig {
   /** The address of the public pages, without a trailing slash. */
   publicBaseUrl: string;
@@ -51,6 +58,7 @@ export interface AppServices {
   storage: KeyValueStorage;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
+  sharing: Sharing;
   config: AppConfig;
   /** The BCP 47 tag for numbers and dates. */
   locale: string;

@@ -1,6 +1,7 @@
 import type { AppServices, KeyValueStorage } from '@/lib/services';
 import { createUserStorage } from '@/lib/userStorage';
 import { createFxStore, type FxStore } from './fxStore';
+import { createResultsStore, type ResultsStore } from './results/resultsStore';
 import type { SyncStore } from './sync/syncState';
 import { createSyncStore } from './sync/syncStore';
 import type { UserScope } from './userScope';
@@ -10,6 +11,7 @@ export interface UserStores {
   storage: KeyValueStorage;
   sync: SyncStore;
   fx: FxStore;
+  results: ResultsStore;
   /** Stops every store. The user's stored keys remain. */
   dispose(): void;
   /** Stops every store, removes the user's keys with any unsent edits, and ends the session. */
@@ -43,6 +45,7 @@ export function createUserStores(services: AppServices, userId: string): UserSto
     storage: scope.storage,
     sync,
     fx: createFxStore(scope, sync),
+    results: createResultsStore(scope, sync),
     dispose: () => controller.abort(),
     signOutAndClear,
   };

@@ -1,6 +1,9 @@
 import type { z } from 'zod';
+import { authContracts } from './auth';
 import { fxContracts } from './fx';
+import { resultContracts } from './results';
 import { scenarioContracts } from './scenarios';
+import { sharingContracts } from './sharing';
 import { syncContracts } from './sync';
 
 interface Contract {
@@ -13,8 +16,11 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 
 /** Every callable's input and output, declared once for the app and the functions. */
 export const CONTRACTS = {
+  ...authContracts,
   ...fxContracts,
+  ...resultContracts,
   ...scenarioContracts,
+  ...sharingContracts,
   ...syncContracts,
 } satisfies Record<string, Contract>;
 

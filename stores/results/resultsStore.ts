@@ -1,0 +1,153 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { CallableOutput } from '@/domain/api/contracts';
+import { MAX_RESULT_BATCH_SIZE } from '@/domain/api/results';
+import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
+import type { ScenarioResult } from '@/domain/result';
+import { applySavedResultChanges, type SavedResultChange } from '@/domain/savedResult';
+import { subscribeToRefreshTriggers } from '../refreshTriggers';
+import type { SyncState } from '../sync/syncState';
+import { createTaskQueue } from '../sync/taskQueue';
+import type { UserScope } from '../userScope';
+import { createResultCache } from './resultCache';
+import { createSavedIndexStorage, type SavedIndex } from './savedIndexStorage';
+
+export interface ResultsState extends SavedIndex {
+  isHydrated: boolean;
+  /** The failure of the latest `synchronise`. */
+  syncErrorCode: ErrorCode | null;
+  /** Returns a recently used result without I/O. */
+  getLoadedResult(runId: string): ScenarioResult | undefined;
+  loadResult(runId: string): Promise<ScenarioResult>;
+  /** Never rejects. */
+  cacheResult(result: ScenarioResult): Promise<void>;
+  saveResult(runId: string, name: string): Promise<void>;
+  renameSavedResult(runId: string, name: string): Promise<void>;
+  deleteSavedResult(runId: string): Promise<void>;
+  /**
+   * Pulls the saved results if the account is ahead, then downloads each one that the device
+   * lacks. Makes no call when there is nothing to fetch. Never rejects.
+   */
+  synchronise(): Promise<void>;
+}
+
+export type ResultsStore = StoreApi<ResultsState>;
+
+type AccountState = Pick<SyncState, 'account' | 'applyAccount'>;
+type AccountStore = Pick<StoreApi<AccountState>, 'getState' | 'subscribe'>;
+
+export function createResultsStore(scope: UserScope, accountStore: AccountStore): ResultsStore {
+  const { services, storage, signal } = scope;
+  const { api, crashReporter } = services;
+  const cache = createResultCache(storage);
+  const indexStorage = createSavedIndexStorage(storage);
+  const hydration = indexStorage
+    .read()
+    .then((index) => store.setState({ ...index, isHydrated: true }));
+  const syncQueue = createTaskQueue();
+
+  async function applyChanges(changes: SavedResultChange[], revision: number): Promise<void> {
+    const savedResults = applySavedResultChanges(store.getState().savedResults, changes);
+    store.setState({ savedResults, revision });
+    const changedRunIds = changes.map(({ runId }) => runId);
+    await indexStorage.write({ savedResults, revision }, changedRunIds);
+  }
+
+  async function applyOwnChange(output: CallableOutput<'saveResult'>): Promise<void> {
+    const { change, previousRevision, account } = output;
+    await hydration;
+    const { revision } = store.getState();
+    // Advancing past another device's earlier change would skip it.
+    await applyChanges([change], revision === previousRevision ? change.revision : revision);
+    accountStore.getState().applyAccount(account);
+  }
+
+  async function pullChanges(): Promise<void> {
+    const serverRevision = accountStore.getState().account?.savedResultsRevision ?? 0;
+    let hasMore = serverRevision > store.getState().revision;
+    while (hasMore && !signal.aborted) {
+      const sinceRevision = store.getState().revision;
+      const page = await api.call('pullSavedResults', { sinceRevision });
+      await applyChanges(page.changes, page.changes.at(-1)?.revision ?? sinceRevision);
+      hasMore = page.hasMore;
+    }
+  }
+
+  async function pruneCache(): Promise<void> {
+    await hydration;
+    const savedRunIds = new Set(store.getState().savedResults.map(({ runId }) => runId));
+    await cache.prune(savedRunIds).catch(crashReporter.reportError);
+  }
+
+  async function downloadMissingResults(): Promise<void> {
+    const cachedRunIds = await cache.listRunIds();
+    const savedRunIds = store.getState().savedResults.map(({ runId }) => runId);
+    const missingRunIds = savedRunIds.filter((runId) => !cachedRunIds.has(runId));
+
+    while (missingRunIds.length > 0 && !signal.aborted) {
+      const runIds = missingRunIds.splice(0, MAX_RESULT_BATCH_SIZE);
+      const { results } = await api.call('getResults', { runIds });
+      const writeOutcomes = await Promise.all(results.map(cache.write));
+      if (writeOutcomes.includes(false)) {
+        throw new AppError('storage_full', 'A saved result could not be written to storage');
+      }
+    }
+  }
+
+  async function runSync(): Promise<void> {
+    await hydration;
+    try {
+      await pullChanges();
+      await pruneCache();
+      await downloadMissingResults();
+      store.setState({ syncErrorCode: null });
+    } catch (error) {
+      store.setState({ syncErrorCode: getErrorCode(error) });
+      if (!(error instanceof AppError)) crashReporter.reportError(error);
+    }
+  }
+
+  function synchronise(): Promise<void> {
+    return syncQueue.enqueue(runSync);
+  }
+
+  async function cacheResult(result: ScenarioResult): Promise<void> {
+    await cache.markRecent(result);
+    await cache.write(result);
+    await pruneCache();
+  }
+
+  async function loadResult(runId: string): Promise<ScenarioResult> {
+    const cachedResult = await cache.read(runId);
+    if (cachedResult) {
+      await cache.markRecent(cachedResult);
+      return cachedResult;
+    }
+    const { run } = await api.call('getRun', { runId });
+    if (!run.result) throw new AppError('not_found', `Run ${runId} has status ${run.status}`);
+    await cacheResult(run.result);
+    return run.result;
+  }
+
+  const store: ResultsStore = createStore<ResultsState>(() => ({
+    isHydrated: false,
+    savedResults: [],
+    revision: 0,
+    syncErrorCode: null,
+    getLoadedResult: cache.peek,
+    loadResult,
+    cacheResult,
+    synchronise,
+    saveResult: (runId, name) => api.call('saveResult', { runId, name }).then(applyOwnChange),
+    renameSavedResult: (runId, name) =>
+      api.call('renameSavedResult', { runId, name }).then(applyOwnChange),
+    deleteSavedResult: (runId) => api.call('deleteSavedResult', { runId }).then(applyOwnChange),
+  }));
+
+  const unsubscribe = accountStore.subscribe((state, previousState) => {
+    if (state.account !== previousState.account) void synchronise();
+  });
+  signal.addEventListener('abort', unsubscribe);
+  subscribeToRefreshTriggers(scope, () => void synchronise());
+
+  return store;
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { compareByRecency, savedResultSchema, type SavedResult } from '@/domain/savedResult';
+import { readJson, writeCachedJson } from '@/lib/jsonStorage';
+import type { KeyValueStorage } from '@/lib/services';
+import { createTaskQueue } from '../sync/taskQueue';
+
+/** Entries are sharded by the first digit of `runId`: Android cannot read a value over 2 MB. */
+const SHARD_IDS = [...'0123456789abcdef'];
+const SHARD_KEY_PREFIX = 'savedResults/';
+const REVISION_KEY = 'savedResultsRevision';
+
+const shardSchema = z.object({
+  schemaVersion: z.literal(1),
+  savedResults: z.array(savedResultSchema),
+});
+const revisionSchema = z.object({ schemaVersion: z.literal(1), revision: z.number().int() });
+
+export interface SavedIndex {
+  /** Most recently saved first. */
+  savedResults: SavedResult[];
+  /** Every server change up to this revision is in `savedResults`. */
+  revision: number;
+}
+
+export interface SavedIndexStorage {
+  read(): Promise<SavedIndex>;
+  /** Never rejects. A shard whose write failed is written again by the next call. */
+  write(index: SavedIndex, changedRunIds: readonly string[]): Promise<void>;
+}
+
+function getShardId(runId: string): string {
+  return runId.charAt(0).toLowerCase();
+}
+
+export function createSavedIndexStorage(storage: KeyValueStorage): SavedIndexStorage {
+  const dirtyShardIds = new Set<string>();
+  const writeQueue = createTaskQueue();
+
+  async function writeIndex(index: SavedIndex, changedRunIds: readonly string[]): Promise<void> {
+    for (const runId of changedRunIds) dirtyShardIds.add(getShardId(runId));
+    for (const shardId of dirtyShardIds) {
+      const savedResults = index.savedResults.filter(({ runId }) => getShardId(runId) === shardId);
+      const shard = { schemaVersion: 1, savedResults };
+      // The stored revision must never be ahead of a shard, or that shard's changes would be lost.
+      if (!(await writeCachedJson(storage, SHARD_KEY_PREFIX + shardId, shard))) return;
+      dirtyShardIds.delete(shardId);
+    }
+    await writeCachedJson(storage, REVISION_KEY, { schemaVersion: 1, revision: index.revision });
+  }
+
+  return {
+    async read(): Promise<SavedIndex> {
+      const [storedRevision, ...shards] = await Promise.all([
+        readJson(storage, REVISION_KEY, revisionSchema),
+        ...SHARD_IDS.map((shardId) => readJson(storage, SHARD_KEY_PREFIX + shardId, shardSchema)),
+      ]);
+      const hasUnreadableShard = shards.some(({ status }) => status === 'unreadable');
+      if (hasUnreadableShard) SHARD_IDS.forEach((shardId) => dirtyShardIds.add(shardId));
+      return {
+        savedResults: shards
+          .flatMap(({ value }) => value?.savedResults ?? [])
+          .sort(compareByRecency),
+        revision: hasUnreadableShard ? 0 : (storedRevision.value?.revision ?? 0),
+      };
+    },
+
+    write: (index, changedRunIds) => writeQueue.enqueue(() => writeIndex(index, changedRunIds)),
+  };
+}
