@@ -1,0 +1,89 @@
+import { useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { SCREEN_GUTTER, spacing } from '@/constants/layout';
+import { MAX_FONT_SCALE } from '@/constants/typography';
+import type { Comparison } from '@/domain/comparison';
+import { AppText } from '../ui/AppText';
+import { ColumnHeading } from './ColumnHeading';
+import { HoldingRow, type HoldingRowProps } from './HoldingRow';
+import { OverallRow } from './OverallRow';
+import { getTableLayout } from './tableLayout';
+import { TableRow } from './TableRow';
+
+const LEGEND =
+  'Each cell shows the projected change and the AI’s confidence, from 0 to 100. Tap one for its reasoning. A dash means the holding was not in that result.';
+const CURRENCY_NOTE =
+  'These results have different base currencies, so each change includes a different currency move.';
+
+export interface ComparisonTableProps {
+  comparison: Comparison;
+  /** Must be stable, so that opening a cell renders no row again. */
+  onOpenCell: HoldingRowProps['onOpenCell'];
+  onOpenResult(runId: string): void;
+}
+
+/** The headings stay in view while the rows scroll, and the tickers while the columns scroll. */
+export function ComparisonTable({
+  comparison,
+  onOpenCell,
+  onOpenResult,
+}: ComparisonTableProps): ReactElement {
+  const { columns, rows, hasMixedCurrencies } = comparison;
+  const { width, fontScale } = useWindowDimensions();
+  const layout = useMemo(
+    () => getTableLayout(width, Math.min(fontScale, MAX_FONT_SCALE), columns.length),
+    [columns.length, fontScale, width],
+  );
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const rowProps = { layout, scrollX };
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      indicatorStyle="white"
+      scrollEventThrottle={16}
+      onScroll={handleScroll}
+    >
+      <View>
+        <TableRow {...rowProps}>
+          {columns.map((column) => (
+            <ColumnHeading
+              key={column.runId}
+              column={column}
+              comparison={comparison}
+              layout={layout}
+              onPress={() => onOpenResult(column.runId)}
+            />
+          ))}
+        </TableRow>
+        <FlatList
+          data={rows}
+          indicatorStyle="white"
+          renderItem={({ item }) => (
+            <HoldingRow {...rowProps} row={item} columns={columns} onOpenCell={onOpenCell} />
+          )}
+          ListHeaderComponent={<OverallRow {...rowProps} columns={columns} />}
+          ListFooterComponent={
+            <View style={[styles.notes, { width: width - 2 * SCREEN_GUTTER }]}>
+              {hasMixedCurrencies && (
+                <AppText variant="caption" tone="warning">
+                  {CURRENCY_NOTE}
+                </AppText>
+              )}
+              <AppText variant="caption" tone="secondary">
+                {LEGEND}
+              </AppText>
+            </View>
+          }
+        />
+      </View>
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.sm, marginLeft: SCREEN_GUTTER, paddingVertical: spacing.lg },
+});

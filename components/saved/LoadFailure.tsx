@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ERROR_MESSAGES } from '@/domain/errorMessages';
+import type { ErrorCode } from '@/domain/errors';
+import { ErrorState } from '../ui/ErrorState';
+
+export interface LoadFailureProps {
+  /** What failed to load, as it reads in a sentence: `your links`. */
+  subject: string;
+  errorCode: ErrorCode;
+  isOnline: boolean;
+  isRetrying?: boolean;
+  onRetry(): void;
+}
+
+export function LoadFailure({
+  subject,
+  errorCode,
+  isOnline,
+  ...retryProps
+}: LoadFailureProps): ReactElement {
+  if (isOnline) {
+    return (
+      <ErrorState
+        {...retryProps}
+        title={`Couldn’t load ${subject}`}
+        message={ERROR_MESSAGES[errorCode]}
+      />
+    );
+  }
+  return (
+    <ErrorState
+      {...retryProps}
+      icon="wifi-off"
+      title="You’re offline"
+      message={`Connect to the internet to see ${subject}.`}
+    />
+  );
+}

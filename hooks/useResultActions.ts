@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { MAX_NAME_LENGTH } from '@/domain/name';
+import type { Report } from '@/domain/report';
+import type { ScenarioResult } from '@/domain/result';
+import { getShareUrl } from '@/domain/shareLink';
+import { showToast } from '@/lib/toast';
+import { useComparisonCandidates } from './saved/useComparisonCandidates';
+import { useSavedResults } from './saved/useSavedResults';
+import { useAsyncAction } from './useAsyncAction';
+import { useErrorToast } from './useErrorToast';
+import { useIsOnline } from './useIsOnline';
+import { useOnlineAction } from './useOnlineAction';
+import { useServices } from './useServices';
+import { useUserStores } from './useUserStores';
+
+type OverlayName = 'save' | 'share' | 'compare' | 'report';
+
+interface ResultActions {
+  savedName: string | null;
+  menuActions: {
+    label: string;
+    icon: 'file-text' | 'flag';
+    description: string;
+    onPress(): void;
+  }[];
+  /** Spread onto `ResultActionFooter`. */
+  footerProps: {
+    isOnline: boolean;
+    visibleOverlay: OverlayName | null;
+    onOpenOverlay(name: OverlayName): void;
+    onCloseOverlay(): void;
+    save: { isSaved: boolean; initialName: string; onSubmit(name: string): Promise<void> };
+    share: { isPending: boolean; onShare(): void; onOpenLinks(): void };
+    compare: ReturnType<typeof useComparisonCandidates> & { onCompare(runIds: string[]): void };
+    report: { onSubmit(report: Report): Promise<void> };
+  };
+}
+
+export function useResultActions(result: ScenarioResult): ResultActions {
+  const { runId } = result;
+  const { api, sharing, config } = useServices();
+  const { results } = useUserStores();
+  const isOnline = useIsOnline();
+  const showErrorToast = useErrorToast();
+  const savedName = useSavedResults().find((saved) => saved.runId === runId)?.name ?? null;
+  const [visibleOverlay, setVisibleOverlay] = useState<OverlayName | null>(null);
+  const comparison = useComparisonCandidates(runId, visibleOverlay === 'compare');
+  const openOnlineOverlay = useOnlineAction((name: OverlayName) => setVisibleOverlay(name));
+
+  const linkShare = useAsyncAction(async (): Promise<void> => {
+    const { link } = await api.call('createShare', { runId });
+    await sharing.shareLink(getShareUrl(config.publicBaseUrl, link.token));
+  }, showErrorToast);
+
+  async function saveResult(name: string): Promise<void> {
+    await results.getState().saveResult(runId, name);
+    showToast({ tone: 'success', message: `Saved as “${name}”` });
+  }
+
+  async function reportResult(report: Report): Promise<void> {
+    await api.call('reportResult', { runId, ...report });
+    showToast({ tone: 'success', message: 'Report sent. Thank you.' });
+  }
+
+  return {
+    savedName,
+    menuActions: [
+      {
+        label: 'Report this result',
+        icon: 'flag',
+        description: 'Tell us about offensive or misleading AI text',
+        onPress: () => openOnlineOverlay('report'),
+      },
+    ],
+    footerProps: {
+      isOnline,
+      visibleOverlay,
+      onOpenOverlay: (name) =>
+        name === 'compare' ? setVisibleOverlay(name) : openOnlineOverlay(name),
+      onCloseOverlay: () => setVisibleOverlay(null),
+      save: {
+        isSaved: savedName !== null,
+        initialName: savedName ?? result.assumptions.title.slice(0, MAX_NAME_LENGTH),
+        onSubmit: saveResult,
+      },
+      share: {
+        isPending: linkShare.isPending,
+        onShare: linkShare.run,
+        onOpenLinks: () => router.push('/links'),
+      },
+      compare: {
+        ...comparison,
+        onCompare: (otherRunIds) =>
+          router.push(`/compare?runIds=${[runId, ...otherRunIds].join()}`),
+      },
+      report: { onSubmit: reportResult },
+    },
+  };
+}
