@@ -8,6 +8,7 @@ import { getNextQuotaResetAt } from '@/domain/quota';
 import type { Assumptions, Projection, ScenarioResult } from '@/domain/result';
 import type { Run } from '@/domain/run';
 import { calculateProjection } from '@/domain/projection';
+import { createResultSummary, type SavedResult } from '@/domain/savedResult';
 import { PRESETS } from '@/domain/scenario';
 
 export const TEST_TIMESTAMP = '2027-01-10T09:00:00.000Z';
@@ -163,4 +164,8 @@ export function buildSucceededRun(result: ScenarioResult = buildResult()): Run {
     createdAt: result.createdAt,
     result,
   };
+}
+
+export function buildSavedResult(result: ScenarioResult = buildResult()): SavedResult {
+  return { ...createResultSummary(result), savedAt: result.createdAt };
 }

@@ -1,7 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import { userRecordSchema } from '@/domain/account';
 import type { Portfolio } from '@/domain/portfolio';
+import type { ScenarioResult } from '@/domain/result';
 import type { Run } from '@/domain/run';
-import { getUserCollection } from '@/functions/src/collections';
+import { getUserCollection, getUserReference } from '@/functions/src/collections';
+import { buildSavedResult, buildSucceededRun } from './builders';
 
 export async function seedPortfolio(firestore: Firestore, userId: string, portfolio: Portfolio) {
   await getUserCollection(firestore, userId, 'portfolios').doc(portfolio.id).set(portfolio);
@@ -13,4 +16,30 @@ export async function seedRun(firestore: Firestore, userId: string, run: Run) {
     .doc(run.id)
     .set({ schemaVersion: 1, ...run });
   return run;
+}
+
+/** Stores each result as a succeeded run that is saved under its title. */
+export async function seedSavedResults(
+  firestore: Firestore,
+  userId: string,
+  results: ScenarioResult[],
+) {
+  const userReference = getUserReference(firestore, userId);
+  let { revision } = userRecordSchema.parse((await userReference.get()).data());
+  const batch = firestore.batch();
+  for (const result of results) {
+    const { runId } = result;
+    revision += 1;
+    batch.set(getUserCollection(firestore, userId, 'runs').doc(runId), {
+      schemaVersion: 1,
+      ...buildSucceededRun(result),
+    });
+    batch.set(getUserCollection(firestore, userId, 'savedResults').doc(runId), {
+      schemaVersion: 1,
+      runId,
+      revision,
+      savedResult: buildSavedResult(result),
+    });
+  }
+  await batch.update(userReference, { revision, savedResultsRevision: revision }).commit();
 }
