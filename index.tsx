@@ -5,6 +5,7 @@ import { initializeDeviceAuth } from '@/lib/deviceAuth';
 import { createDeviceServices } from '@/lib/deviceServices';
 import { createFirebaseApi, createFirebaseSession } from '@/lib/firebase';
 import { readReleaseConfig } from '@/lib/releaseConfig';
+import { createSentryCrashReporter } from '@/lib/sentry';
 import type { AppServices } from '@/lib/services';
 import { AppRoot } from './AppRoot';
 
@@ -15,7 +16,7 @@ const services: AppServices = {
   ...createDeviceServices(),
   session: createFirebaseSession(initializeDeviceAuth(firebaseApp)),
   api: createFirebaseApi(getFunctions(firebaseApp)),
-  crashReporter: { reportError: console.error },
+  crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   config: config.app,
 };
 

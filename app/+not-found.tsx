@@ -1,0 +1,18 @@
+import { router, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+
+export default function NotFoundScreen(): ReactElement {
+  return (
+    <Screen kind="headerless">
+      <Stack.Screen options={{ headerShown: false }} />
+      <EmptyState
+        icon="compass"
+        title="Page not found"
+        message="That link doesn’t lead anywhere in Squall. It may be incomplete or out of date."
+        action={{ label: 'Go to Squall', onPress: () => router.replace('/') }}
+      />
+    </Screen>
+  );
+}
