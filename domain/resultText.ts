@@ -15,6 +15,8 @@ import { getHoldingLabel } from './resultHoldings';
 import type { ResultView } from './resultView';
 import { formatDuration, formatInstant } from './textFormat';
 
+export const DISCLAIMER = 'Hypothetical. Not financial, investment, tax or legal advice.';
+
 export const CONFIDENCE_NOTE =
   'Confidence is the AI’s own rating, from 0 to 100. It is not a probability.';
 
@@ -135,7 +137,7 @@ export function describeAssumptions(view: ResultView, locale: string): Assumptio
   );
 }
 
-function formatRate(rate: DecimalString, locale: string): string {
+export function formatRate(rate: DecimalString, locale: string): string {
   const leadingZeroCount = Math.max(0, -Decimal(rate).e - 1);
   return formatMagnitude(rate, locale, RATE_SIGNIFICANT_DIGITS + leadingZeroCount);
 }
