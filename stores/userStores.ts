@@ -2,6 +2,8 @@ import type { AppServices, KeyValueStorage } from '@/lib/services';
 import { createUserStorage } from '@/lib/userStorage';
 import { createFxStore, type FxStore } from './fxStore';
 import { createResultsStore, type ResultsStore } from './results/resultsStore';
+import { createRunHistoryStore, type RunHistoryStore } from './runs/runHistoryStore';
+import { createRunStore, type RunStore } from './runs/runStore';
 import type { SyncStore } from './sync/syncState';
 import { createSyncStore } from './sync/syncStore';
 import type { UserScope } from './userScope';
@@ -12,6 +14,8 @@ export interface UserStores {
   sync: SyncStore;
   fx: FxStore;
   results: ResultsStore;
+  runs: RunStore;
+  runHistory: RunHistoryStore;
   /** Stops every store. The user's stored keys remain. */
   dispose(): void;
   /** Stops every store, removes the user's keys with any unsent edits, and ends the session. */
@@ -40,12 +44,25 @@ export function createUserStores(services: AppServices, userId: string): UserSto
     getDeviceTimeMs: () => Date.now(),
   });
 
+  const results = createResultsStore(scope, sync);
+  const runHistory = createRunHistoryStore(scope);
+  const runs = createRunStore(scope, {
+    sync,
+    cacheResult: results.getState().cacheResult,
+    onRunFinished(): void {
+      // Pulls the quota and the portfolio's last run. The sync store retries a failure itself.
+      void Promise.allSettled([sync.getState().synchronise(), runHistory.getState().refresh()]);
+    },
+  });
+
   return {
     userId,
     storage: scope.storage,
     sync,
     fx: createFxStore(scope, sync),
-    results: createResultsStore(scope, sync),
+    results,
+    runs,
+    runHistory,
     dispose: () => controller.abort(),
     signOutAndClear,
   };

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { stackScreenOptions } from '@/constants/navigation';
+import { useRunNotifications } from '@/hooks/scenario/useRunNotifications';
 import { useSession } from '@/hooks/useSession';
 import { UserStoresContext, useUserStoresLifecycle } from '@/hooks/useUserStores';
 
@@ -9,6 +10,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function SignedInLayout(): ReactElement | null {
   const stores = useUserStoresLifecycle(useSession().userId);
+  useRunNotifications(stores?.runs);
   if (!stores) return null;
   return (
     <UserStoresContext value={stores}>

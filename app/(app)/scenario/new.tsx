@@ -1,0 +1,135 @@
+import { router, Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useStore } from 'zustand';
+import { FxFootnote } from '@/components/portfolio/FxFootnote';
+import { FxNotice } from '@/components/portfolio/FxNotice';
+import { PortfolioFallback } from '@/components/portfolio/PortfolioFallback';
+import { PriceAgeNotice } from '@/components/portfolio/PriceAgeNotice';
+import { ComposerFooter } from '@/components/scenario/ComposerFooter';
+import { ComposerNotices } from '@/components/scenario/ComposerNotices';
+import { PortfolioChooser } from '@/components/scenario/PortfolioChooser';
+import { PresetChips } from '@/components/scenario/PresetChips';
+import { PromptField } from '@/components/scenario/PromptField';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import type { Portfolio } from '@/domain/portfolio';
+import { isListedInHistory } from '@/domain/trackedRun';
+import { useFxNotice } from '@/hooks/portfolio/useFxNotice';
+import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';
+import { useSyncNotices } from '@/hooks/portfolio/useSyncNotices';
+import { getRunHref } from '@/hooks/scenario/runHrefs';
+import { useScenarioForm, type ScenarioForm } from '@/hooks/scenario/useScenarioForm';
+import { useScrollToField } from '@/hooks/scenario/useScrollToField';
+import { useAccount } from '@/hooks/useAccount';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useOnlineAction } from '@/hooks/useOnlineAction';
+import { useUserStores } from '@/hooks/useUserStores';
+
+type ComposerProps = { form: ScenarioForm; portfolio: Portfolio };
+
+function Composer({ form, portfolio }: ComposerProps): ReactElement {
+  const runStore = useUserStores().runs;
+  const trackedRuns = useStore(runStore, ({ runs }) => runs);
+  const account = useAccount();
+  const fxNotice = useFxNotice();
+  const { isOnline, rejectedEdits, onDismissRejectedEdit } = useSyncNotices();
+  const { scrollRef, measureField, scrollToField } = useScrollToField();
+  const isPromptInHistory = trackedRuns.some(
+    (run) => isListedInHistory(run) && run.prompt === form.prompt.trim(),
+  );
+  const discardGuard = useDiscardGuard(form.hasChanges && !isPromptInHistory);
+
+  const analyse = useOnlineAction((): void => {
+    const prompt = form.validatePrompt();
+    if (prompt === null) return scrollToField();
+    Keyboard.dismiss();
+    const runId = runStore.getState().startRun({
+      portfolioId: portfolio.id,
+      portfolioName: portfolio.name,
+      holdingCount: portfolio.holdings.length,
+      prompt,
+      presetKey: form.presetKey,
+    });
+    router.navigate(`/scenario/running?runId=${runId}&origin=composer`);
+  });
+
+  const footer = (
+    <ComposerFooter
+      portfolio={portfolio}
+      fxRates={fxNotice.fxRates}
+      isFxLoading={fxNotice.status === 'loading'}
+      account={account}
+      now={fxNotice.now}
+      isOnline={isOnline}
+      onAnalyse={analyse}
+      onUpgrade={() => router.navigate('/paywall?reason=quota_exceeded')}
+    />
+  );
+
+  return (
+    <Screen kind="pushed" scrollRef={scrollRef} footer={footer}>
+      <PortfolioChooser
+        portfolios={form.portfolios}
+        portfolio={portfolio}
+        fxRates={fxNotice.fxRates}
+        onSelect={form.selectPortfolio}
+      />
+      <ComposerNotices
+        portfolio={portfolio}
+        isPortfolioSubstituted={form.isPortfolioSubstituted}
+        rejectedEdits={rejectedEdits}
+        unfinishedRun={trackedRuns.find(({ status }) => status === 'running')}
+        onAddHolding={() => router.navigate(`/portfolio/${portfolio.id}/holding`)}
+        onDismissRejectedEdit={onDismissRejectedEdit}
+        onOpenRun={(run) => router.navigate(getRunHref(run))}
+      />
+      <FxNotice {...fxNotice} portfolios={[portfolio]} />
+      <PresetChips selectedKey={form.presetKey} onSelect={form.selectPreset} />
+      <View onLayout={measureField}>
+        <PromptField prompt={form.prompt} error={form.promptError} onChange={form.setPrompt} />
+      </View>
+      <View>
+        <PriceAgeNotice
+          holdings={portfolio.holdings}
+          now={fxNotice.now}
+          onUpdatePrices={() => router.navigate(`/portfolio/${portfolio.id}/prices`)}
+        />
+        <FxFootnote {...fxNotice} portfolios={[portfolio]} />
+      </View>
+      <ConfirmDialog {...discardGuard.dialogProps} />
+    </Screen>
+  );
+}
+
+export default function ComposerScreen(): ReactElement {
+  const form = useScenarioForm();
+  const { fallbackProps } = useRoutePortfolio();
+
+  function renderContent(): ReactElement {
+    if (form.portfolio) return <Composer form={form} portfolio={form.portfolio} />;
+    if (fallbackProps.loadStatus !== 'ready') return <PortfolioFallback {...fallbackProps} />;
+    return (
+      <Screen kind="pushed">
+        <EmptyState
+          icon="pie-chart"
+          title="Start with a portfolio"
+          message="A scenario runs on your holdings, so add those first."
+          action={{
+            label: 'Create a portfolio',
+            icon: 'plus',
+            onPress: () => router.replace('/portfolio/new'),
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      <Stack.Screen options={{ title: 'New scenario' }} />
+      {renderContent()}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_PROMPT_LENGTH } from '@/domain/scenario';
+
+const INPUT_MIN_HEIGHT = 118;
+
+export type PromptFieldProps = {
+  prompt: string;
+  error: string | null;
+  onChange: (prompt: string) => void;
+};
+
+export function PromptField({ prompt, error, onChange }: PromptFieldProps): ReactElement {
+  return (
+    <TextField
+      label="Scenario"
+      isLabelHidden
+      multiline
+      returnKeyType="done"
+      submitBehavior="blurAndSubmit"
+      placeholder="China cuts steel output by a fifth, and the Australian dollar falls to 55 US cents."
+      hint="Pick a preset and edit it, or describe any event yourself."
+      value={prompt}
+      error={error}
+      characterLimit={MAX_PROMPT_LENGTH}
+      inputStyle={styles.input}
+      onChangeText={onChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: INPUT_MIN_HEIGHT },
+});
