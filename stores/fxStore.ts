@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import { AppError } from '@/domain/errors';
 import { fxRatesSchema, isFxStale, type FxRates } from '@/domain/fx';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
+import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
 import type { SyncStore } from './sync/syncState';
 import type { UserScope } from './userScope';
@@ -54,7 +54,7 @@ export function createFxStore(scope: UserScope, sync: SyncStore): FxStore {
     try {
       return (await services.api.call('getFxRates', {})).fxRates;
     } catch (error) {
-      if (!(error instanceof AppError)) services.crashReporter.reportError(error);
+      reportUnexpectedError(services.crashReporter, error);
       return null;
     }
   }

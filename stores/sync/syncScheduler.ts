@@ -1,4 +1,5 @@
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
+import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import type { UserScope } from '../userScope';
 import { createTaskQueue } from './taskQueue';
 
@@ -30,7 +31,7 @@ export function createSyncScheduler(
 
   function handleFailure(error: unknown): void {
     const errorCode = getErrorCode(error);
-    if (!(error instanceof AppError)) services.crashReporter.reportError(error);
+    reportUnexpectedError(services.crashReporter, error);
     failureCount += 1;
     if (services.connectivity.isOnline() && errorCode !== 'unauthenticated') {
       retryTimer = setTimeout(synchroniseInBackground, getRetryDelayMs(failureCount));

@@ -115,6 +115,7 @@ async function runScenario({ plan, clockSkewMs, steps }: ValueOf<typeof scenario
 
   const submittedEdits: PortfolioEdit[] = [];
   for (const [stepIndex, step] of steps.entries()) {
+    await jest.advanceTimersByTimeAsync(100);
     submittedEdits.push(...(await runStep(devices[step.deviceIndex]!, step, stepIndex)));
   }
   // The second round pulls what the other device sent in the first.
@@ -145,5 +146,5 @@ it('converges two devices, with each edit applied, superseded or shown as reject
       portfolios.map(({ id }) => calculateExpectedValues(server, id)),
     );
   });
-  await fc.assert(property, { seed: 20270110, numRuns: 60 });
+  await fc.assert(property, { seed: 20270110, numRuns: 100 });
 }, 60_000);

@@ -13,6 +13,7 @@ import {
   EMPTY_SNAPSHOT,
   selectNewerAccount,
 } from '@/domain/sync/snapshot';
+import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import { subscribeToRefreshTriggers } from '../refreshTriggers';
 import type { UserScope } from '../userScope';
 import { loadQueue, removeQueueEntries, saveQueueEntry } from './queueStorage';
@@ -63,7 +64,7 @@ export function createSyncStore(
 
   /** A full disk is expected, and costs only a refetch or a resend. */
   function handleStorageError(error: unknown): void {
-    if (!(error instanceof AppError)) services.crashReporter.reportError(error);
+    reportUnexpectedError(services.crashReporter, error);
   }
 
   async function hydrate(): Promise<void> {
