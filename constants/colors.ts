@@ -30,6 +30,20 @@ export const colors = {
   info: '#60A5FA',
 } as const;
 
+/** The palette of a printed page or PDF. */
+export const printColors = {
+  background: '#FFFFFF',
+  card: '#F5F5F5',
+  raised: '#EAEAEA',
+  textPrimary: '#111111',
+  textSecondary: '#555555',
+  actionText: '#0F6B63',
+  aiText: '#6D28D9',
+  gain: '#046C4E',
+  loss: '#B91C1C',
+  warning: '#8A4B08',
+} as const;
+
 export const toneColors = {
   primary: colors.textPrimary,
   secondary: colors.textSecondary,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, getTint } from '@/constants/colors';
 import { iconSizes, spacing } from '@/constants/layout';
+import { DISCLAIMER } from '@/domain/resultText';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,7 +13,7 @@ export function DisclaimerBanner(): ReactElement {
     <View style={styles.banner}>
       <Icon name="info" size={iconSizes.xs} color={colors.warning} />
       <AppText variant="caption" tone="warning" style={styles.text}>
-        Hypothetical. Not financial, investment, tax or legal advice.
+        {DISCLAIMER}
       </AppText>
     </View>
   );

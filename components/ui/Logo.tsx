@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { colors } from '@/constants/colors';
+import { LOGO_PATH } from '@/constants/logo';
 
 export type LogoProps = { size?: number };
 
@@ -20,7 +21,7 @@ export function Logo({ size = 64 }: LogoProps): ReactElement {
         </Defs>
         <Rect width={64} height={64} rx={15} fill={`url(#${gradientId})`} />
         <Path
-          d="M11 27h12l8 20 10-30 5 12h7"
+          d={LOGO_PATH}
           fill="none"
           stroke={colors.onActionFill}
           strokeWidth={4.5}

@@ -5,6 +5,7 @@ import { createHttpFxFeed, readFxFeedSettings } from '@/functions/src/fx/httpFxF
 import { createChatScenarioModel } from '@/functions/src/scenarios/model/chatScenarioModel';
 import { readModelSettings } from '@/functions/src/scenarios/model/modelSettings';
 import { devMailer } from './devMailer';
+import { DEV_SITE_SETTINGS } from './devSiteSettings';
 import { fakeFxFeed } from './fakeFxFeed';
 import { createDevModel } from './model/devModel';
 
@@ -16,5 +17,6 @@ export = createFunctions(() => ({
     : createDevModel(async () => 'valid'),
   mailer: process.env.SMTP_URL ? createSmtpMailer(readSmtpSettings()) : devMailer,
   signInSecret: 'dev-sign-in-secret',
+  siteSettings: DEV_SITE_SETTINGS,
   fxFeed: process.env.FX_FEED_URL ? createHttpFxFeed(readFxFeedSettings()) : fakeFxFeed,
 }));

@@ -1,10 +1,11 @@
 import { onInit } from 'firebase-functions/core';
-import { onCall, type CallableRequest } from 'firebase-functions/https';
+import { onCall, onRequest, type CallableRequest } from 'firebase-functions/https';
 import { getCallTimeoutMs } from '@/domain/api/contracts';
 import type { Caller } from './callable';
 import { CALLABLES } from './callables';
 import type { FunctionDependencies } from './dependencies';
 import { convertToHttpsError } from './httpsError';
+import { handleWebRequest } from './web/handleWebRequest';
 
 /** Lets a function finish its work after the app has stopped waiting for it. */
 const TIMEOUT_MARGIN_SECONDS = 10;
@@ -41,5 +42,6 @@ export function createFunctions(
 
   return {
     ...Object.fromEntries(callableFunctions),
+    web: onRequest((request, response) => handleWebRequest(request, response, dependencies)),
   };
 }

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './auth/mailer';
 import type { FxFeed } from './fx/fxFeed';
 import type { ScenarioModel } from './scenarios/model/scenarioModel';
+import type { SiteSettings } from './web/siteSettings';
 
 /** Everything that differs between the release functions, the dev functions and tests. */
 export interface FunctionDependencies {
@@ -10,6 +11,7 @@ export interface FunctionDependencies {
   auth: Auth;
   getCurrentTime(): Date;
   fxFeed: FxFeed;
+  siteSettings: SiteSettings;
   mailer: Mailer;
   /** The HMAC key for sign-in codes, and for the addresses in sign-in records. */
   signInSecret: string;

@@ -5,11 +5,13 @@ import { createFirebaseDependencies } from './firebaseDependencies';
 import { createHttpFxFeed, readFxFeedSettings } from './fx/httpFxFeed';
 import { createChatScenarioModel } from './scenarios/model/chatScenarioModel';
 import { readModelSettings } from './scenarios/model/modelSettings';
+import { readSiteSettings } from './web/siteSettings';
 
 export = createFunctions(() => ({
   ...createFirebaseDependencies(),
   scenarioModel: createChatScenarioModel(readModelSettings()),
   mailer: createSmtpMailer(readSmtpSettings()),
   signInSecret: requireVariable('SIGN_IN_SECRET'),
+  siteSettings: readSiteSettings(),
   fxFeed: createHttpFxFeed(readFxFeedSettings()),
 }));

@@ -12,6 +12,8 @@ const ALLOWED_IMPORTS = {
 
 /** Modules that a layer may import although their directory is not allowed. */
 const ALLOWED_MODULES = {
+  // The HTML pages share the app's look. Both files are plain data.
+  domain: { constants: ['colors.ts', 'logo.ts'] },
   components: { lib: ['haptics.ts'], hooks: ['useAsyncAction.ts', 'useLocale.ts'] },
 };
 

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { chromium, type Browser, type Page, type ViewportSize } from 'playwright-core';
+import { DEV_PROJECT_ID } from '@/dev/project';
 import { requireVariable } from '@/functions/src/environment';
 import { requireProgram } from '@/scripts/stack/prerequisites';
 import { ROOT_DIRECTORY } from '@/scripts/stack/settings';
@@ -61,6 +62,14 @@ export async function openApp(options: LaunchOptions & { viewport?: ViewportSize
   }`);
   await page.goto(url.href);
   return page;
+}
+
+/** Opens a page of the `web` function in a browser that has no session. */
+export async function openPublicPage(pagePath: string, viewport?: ViewportSize) {
+  const host = requireVariable('FUNCTIONS_EMULATOR_HOST');
+  const page = await openPage(viewport);
+  const response = await page.goto(`http://${host}/${DEV_PROJECT_ID}/us-central1/web${pagePath}`);
+  return { page, response };
 }
 
 /** Saves the viewport as `screenshots/{name}.png`. */
