@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { PRESETS } from '@/domain/scenario';
 import type { HoldingOutput, Interpretation } from '@/functions/src/scenarios/model/outputSchemas';
 import type {
   BatchInput,
@@ -10,6 +11,35 @@ import type {
 } from '@/functions/src/scenarios/model/scenarioModel';
 
 type Responder<Input> = (input: Input, options: ModelRequestOptions) => unknown;
+
+export function buildModelHolding(overrides: Partial<ModelHolding> = {}): ModelHolding {
+  return {
+    ticker: 'BHP',
+    exchange: 'ASX',
+    assetType: 'stock',
+    currency: 'AUD',
+    weightPct: 100,
+    ...overrides,
+  };
+}
+
+/** Builds holdings with the tickers T1, T2, … */
+export function buildModelHoldings(holdingCount: number): ModelHolding[] {
+  return Array.from({ length: holdingCount }, (_, index) =>
+    buildModelHolding({ ticker: `T${index + 1}`, weightPct: Math.round(1000 / holdingCount) / 10 }),
+  );
+}
+
+export function buildScenarioInput(overrides: Partial<ScenarioInput> = {}): ScenarioInput {
+  return {
+    date: '2027-01-10',
+    baseCurrency: 'AUD',
+    exchangeRates: [{ currency: 'USD', currentRate: 1.5 }],
+    scenario: PRESETS.rateSpike.prompt,
+    holdings: [buildModelHolding()],
+    ...overrides,
+  };
+}
 
 /** Builds a valid output of stage 1 that leaves every exchange rate unchanged. */
 export function buildInterpretationOutput(

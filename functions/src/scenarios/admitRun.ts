@@ -13,7 +13,7 @@ import { consumeRateLimits, getUserCounter, type RateLimit } from '../rateLimit'
 import { runUserTransaction } from '../users';
 import type { ScenarioInput } from './model/scenarioModel';
 import { INITIAL_PROGRESS } from './pipeline/analyseScenario';
-import { buildScenarioInput, createSnapshots, type Snapshots } from './pipeline/snapshots';
+import { createScenarioInput, createSnapshots, type Snapshots } from './pipeline/snapshots';
 import {
   getCancellationReference,
   getRunReference,
@@ -86,7 +86,7 @@ export async function admitRun(
     const runningRuns = await readRunningRuns(transaction, firestore, user.id);
     const now = getCurrentTime();
     const snapshots = createSnapshots(portfolio, fxRates);
-    const input = buildScenarioInput(snapshots, prompt, now);
+    const input = createScenarioInput(snapshots, prompt, now);
 
     const overdueRuns = runningRuns.filter((runningRun) => isOverdue(runningRun, now));
     assertQuotaAvailable(user, runningRuns.length - overdueRuns.length, now);

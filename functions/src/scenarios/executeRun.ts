@@ -6,7 +6,7 @@ import type { AdmittedRun } from './admitRun';
 import { analyseScenario, type Analysis, type AnalysisProgress } from './pipeline/analyseScenario';
 import { PROMPT_VERSION } from './prompts/version';
 import { getRemainingMs, getRunReference } from './runRecords';
-import { completeRun, updateRun } from './runTransitions';
+import { completeRun, saveProgress, updateRun } from './runTransitions';
 
 /** The abort reason when another call has ended the run. */
 class RunEndedError extends Error {}
@@ -28,7 +28,7 @@ function createProgressWriter(
     write(progress): void {
       latestProgress = progress;
       pendingWrites = pendingWrites
-        .then(() => (progress === latestProgress ? updateRun(context, runId, progress) : null))
+        .then(() => (progress === latestProgress ? saveProgress(context, runId, progress) : null))
         .catch(onError);
     },
     flush: () => pendingWrites,

@@ -11,7 +11,7 @@ import { runUserTransaction } from '../users';
 import type { AnalysisProgress } from './pipeline/analyseScenario';
 import { getRunReference, isOverdue, parseRun, TIMEOUT_OUTCOME } from './runRecords';
 
-type RunChanges = Partial<Run & AnalysisProgress>;
+type RunChanges = Partial<Run>;
 
 /**
  * Applies the changes from `getChanges` to a run that is running and inside its deadline, and
@@ -42,6 +42,20 @@ export function updateRun(
   return runUserTransaction(context.firestore, context.user.id, (transaction) =>
     transitionRun(transaction, context, runId, () => changes),
   );
+}
+
+/**
+ * Does not read the run, because a read lock would deadlock with a concurrent cancellation.
+ * The counters of a run that has just ended can therefore still advance; its status cannot.
+ */
+export function saveProgress(
+  { firestore, user }: UserContext,
+  runId: string,
+  progress: AnalysisProgress,
+): Promise<void> {
+  return runUserTransaction(firestore, user.id, async (transaction) => {
+    transaction.update(getRunReference(firestore, user.id, runId), { ...progress });
+  });
 }
 
 /** Stores the timeout of an overdue run before returning it, so that it cannot succeed later. */

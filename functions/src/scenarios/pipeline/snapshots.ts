@@ -28,7 +28,7 @@ export function createSnapshots(portfolio: Portfolio, fxRates: FxRates | null): 
 }
 
 /** Builds all that the model receives. Throws `empty_portfolio` or `missing_rate`. */
-export function buildScenarioInput(
+export function createScenarioInput(
   { portfolioSnapshot, fxSnapshot }: Snapshots,
   scenario: string,
   now: Date,

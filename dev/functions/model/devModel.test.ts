@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import { findBenchmark } from '@/domain/episodes';
+import { assetTypeSchema, getHoldingKey, LISTED_EXCHANGES } from '@/domain/holding';
+import { PRESETS } from '@/domain/scenario';
+import type { ScenarioInput } from '@/functions/src/scenarios/model/scenarioModel';
+import { analyseScenario } from '@/functions/src/scenarios/pipeline/analyseScenario';
+import { buildModelHolding, buildScenarioInput } from '@/test/fakeModel';
+import { createDevModel, type DevModelMode } from './devModel';
+import { KNOWN_ASSETS } from './knownAssets';
+
+function analyse(overrides: Partial<ScenarioInput>, mode: DevModelMode = 'valid', options = {}) {
+  const model = createDevModel(async () => mode);
+  return analyseScenario(buildScenarioInput(overrides), { model, timeoutMs: 90_000, ...options });
+}
+
+describe('the dev model', () => {
+  it.each(Object.values(PRESETS))('recognises the preset $label', async ({ label, prompt }) => {
+    expect((await analyse({ scenario: prompt })).assumptions.title).toBe(label);
+  });
+
+  it('names no similar episode for text without a keyword', async () => {
+    expect((await analyse({ scenario: 'Aliens land in Sydney.' })).assumptions.episodeIds).toEqual(
+      [],
+    );
+  });
+
+  it.each([
+    ['over six months', 180],
+    ['within a month', 30],
+    ['for 2 years', 730],
+    ['for 999 years', 3650],
+    ['by surprise', 90],
+  ])('reads the horizon of "%s"', async (period, expectedDays) => {
+    const { assumptions } = await analyse({ scenario: `Rates rise ${period}.` });
+
+    expect(assumptions.horizonDays).toBe(expectedDays);
+  });
+
+  it('quotes the episode table as evidence', async () => {
+    const { projections } = await analyse({
+      holdings: [buildModelHolding({ ticker: 'NVDA', exchange: 'NASDAQ', currency: 'USD' })],
+    });
+
+    expect(projections[0]?.evidence[0]).toBe(
+      'US technology fell 33.1% during the 2022 rate shock.',
+    );
+  });
+
+  it.each([
+    [
+      { ticker: 'VGS', assetType: 'etf' },
+      { benchmarkId: 'sp500', exposureCurrency: 'USD' },
+    ],
+    [
+      { ticker: 'VGAD', assetType: 'etf' },
+      { benchmarkId: 'sp500', exposureCurrency: 'AUD' },
+    ],
+    [
+      { ticker: 'BTC', exchange: 'Crypto', assetType: 'crypto' },
+      { assetName: 'Bitcoin', exposureCurrency: 'USD' },
+    ],
+    [{ ticker: 'QZXW' }, { assetName: null, benchmarkId: 'asx200' }],
+  ] as const)('maps %j to %j', async (holding, expected) => {
+    expect((await analyse({ holdings: [buildModelHolding(holding)] })).projections).toMatchObject([
+      expected,
+    ]);
+  });
+
+  it('maps known assets only to benchmarks in the table', () => {
+    const unknownRows = Object.values(KNOWN_ASSETS).filter(
+      ([, benchmarkId]) => benchmarkId !== null && !findBenchmark(benchmarkId),
+    );
+
+    expect(unknownRows).toEqual([]);
+  });
+
+  it('gives the same valid analysis twice for any holdings and text', async () => {
+    const holding = fc.record({
+      ticker: fc.constantFrom('BHP', 'SOL', 'BTC', 'SHIB', 'TSLA', 'VAF', 'VGS', '0700', 'QZXW'),
+      exchange: fc.constantFrom(...LISTED_EXCHANGES, 'Xetra', 'constructor'),
+      assetType: fc.constantFrom(...assetTypeSchema.options),
+      currency: fc.constantFrom('AUD', 'USD'),
+      weightPct: fc.integer({ min: 0, max: 100 }),
+    });
+    const keywords = fc.constantFrom(
+      '',
+      'boom',
+      'rate cut',
+      'crash for 9 years',
+      'bitcoin falls',
+      'war',
+    );
+    const input = fc.record({
+      scenario: fc.tuple(keywords, fc.string()).map((parts) => parts.join(' ')),
+      holdings: fc.uniqueArray(holding, { minLength: 1, maxLength: 50, selector: getHoldingKey }),
+    });
+
+    await fc.assert(
+      fc.asyncProperty(input, async (overrides) => {
+        expect(await analyse(overrides)).toEqual(await analyse(overrides));
+      }),
+      { seed: 1, numRuns: 60 },
+    );
+  });
+
+  it.each([
+    ['invalid', 'invalid_output'],
+    ['refusing', 'refused'],
+    ['unavailable', 'model_unavailable'],
+    ['slow', 'timeout'],
+  ] as const)('in the mode %s gives %s', async (mode, code) => {
+    await expect(analyse({}, mode, { timeoutMs: 200 })).rejects.toMatchObject({ code });
+  });
+
+  it('obeys a tag in the text before the mode', async () => {
+    await expect(
+      analyse({ scenario: 'Rates rise [dev:refusing]' }, 'unavailable'),
+    ).rejects.toMatchObject({ code: 'refused' });
+  });
+});
