@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { renderResultDocument } from '@/domain/html/resultDocument';
 import { MAX_NAME_LENGTH } from '@/domain/name';
 import type { Report } from '@/domain/report';
 import type { ScenarioResult } from '@/domain/result';
+import { getPdfFileName } from '@/domain/resultFileName';
+import { createSharedResult } from '@/domain/sharedResult';
 import { getShareUrl } from '@/domain/shareLink';
 import { showToast } from '@/lib/toast';
 import { useComparisonCandidates } from './saved/useComparisonCandidates';
@@ -39,7 +42,7 @@ interface ResultActions {
 
 export function useResultActions(result: ScenarioResult): ResultActions {
   const { runId } = result;
-  const { api, sharing, config } = useServices();
+  const { api, sharing, config, locale, crashReporter } = useServices();
   const { results } = useUserStores();
   const isOnline = useIsOnline();
   const showErrorToast = useErrorToast();
@@ -52,6 +55,17 @@ export function useResultActions(result: ScenarioResult): ResultActions {
     const { link } = await api.call('createShare', { runId });
     await sharing.shareLink(getShareUrl(config.publicBaseUrl, link.token));
   }, showErrorToast);
+
+  const pdfExport = useAsyncAction(
+    async (): Promise<void> => {
+      const html = renderResultDocument(createSharedResult(result), { locale });
+      await sharing.sharePdf(html, getPdfFileName(result));
+    },
+    (error) => {
+      crashReporter.reportError(error);
+      showToast({ tone: 'error', message: 'We couldn’t create the PDF. Please try again.' });
+    },
+  );
 
   async function saveResult(name: string): Promise<void> {
     await results.getState().saveResult(runId, name);
@@ -66,6 +80,12 @@ export function useResultActions(result: ScenarioResult): ResultActions {
   return {
     savedName,
     menuActions: [
+      {
+        label: 'Export as PDF',
+        icon: 'file-text',
+        description: 'Percentages and reasoning, without your amounts',
+        onPress: pdfExport.run,
+      },
       {
         label: 'Report this result',
         icon: 'flag',

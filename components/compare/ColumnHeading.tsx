@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/layout';
 import type { Comparison, ComparisonColumn } from '@/domain/comparison';
 import { formatDate, formatDuration } from '@/domain/textFormat';
@@ -40,11 +41,19 @@ export function ColumnHeading({
         variant={layout.isNarrow ? 'captionStrong' : 'bodyStrong'}
         align="center"
         numberOfLines={2}
+        style={styles.text}
       >
         {column.name}
       </AppText>
       {details.map((detail, index) => (
-        <AppText key={index} variant="caption" tone="secondary" align="center" numberOfLines={1}>
+        <AppText
+          key={index}
+          variant="caption"
+          tone="secondary"
+          align="center"
+          numberOfLines={1}
+          style={styles.text}
+        >
           {detail}
         </AppText>
       ))}
@@ -56,7 +65,12 @@ const styles = StyleSheet.create({
   heading: {
     justifyContent: 'flex-end',
     minHeight: sizes.touchTarget,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.sm,
+    marginTop: spacing.md,
+    marginBottom: spacing.sm,
+    paddingHorizontal: 1,
+    borderLeftWidth: StyleSheet.hairlineWidth,
+    borderLeftColor: colors.divider,
   },
+  // Proportional, tight text lets a date with its year fit the narrowest column.
+  text: { fontVariant: ['proportional-nums'], letterSpacing: -0.4 },
 });

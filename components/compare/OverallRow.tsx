@@ -17,8 +17,12 @@ export function OverallRow({ columns, ...rowProps }: OverallRowProps): ReactElem
   const locale = useLocale();
   const { columnWidth, isNarrow } = rowProps.layout;
   return (
-    <TableRow {...rowProps} label={<AppText variant="bodyStrong">Overall</AppText>}>
-      <View style={styles.cells}>
+    <TableRow
+      {...rowProps}
+      labelStyle={[styles.band, styles.label]}
+      label={<AppText variant="bodyStrong">Overall</AppText>}
+    >
+      <View style={[styles.band, styles.cells]}>
         {columns.map(({ runId, name, overallPct }) => (
           <View
             key={runId}
@@ -27,7 +31,7 @@ export function OverallRow({ columns, ...rowProps }: OverallRowProps): ReactElem
             aria-label={`Overall, ${name}: ${formatPercent(overallPct, locale)}`}
             style={[styles.cell, { width: columnWidth }]}
           >
-            <PercentText pct={overallPct} variant={isNarrow ? 'rowTitle' : 'section'} />
+            <PercentText pct={overallPct} variant={isNarrow ? 'bodyStrong' : 'section'} />
           </View>
         ))}
       </View>
@@ -36,11 +40,12 @@ export function OverallRow({ columns, ...rowProps }: OverallRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
+  band: { marginBottom: spacing.xs, backgroundColor: colors.card },
+  label: { borderTopLeftRadius: radii.button, borderBottomLeftRadius: radii.button },
   cells: {
     flexDirection: 'row',
-    marginBottom: spacing.xs,
-    borderRadius: radii.button,
-    backgroundColor: colors.raised,
+    borderTopRightRadius: radii.button,
+    borderBottomRightRadius: radii.button,
   },
   cell: { alignItems: 'center', paddingVertical: spacing.md },
 });

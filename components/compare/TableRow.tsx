@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
@@ -10,18 +10,27 @@ export interface TableRowProps {
   /** The table's horizontal scroll offset. */
   scrollX: SharedValue<number>;
   label?: ReactNode;
+  labelStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A row whose label stays at the screen's left edge while its cells scroll. */
-export function TableRow({ layout, scrollX, label, children }: TableRowProps): ReactElement {
+export function TableRow({
+  layout,
+  scrollX,
+  label,
+  labelStyle,
+  children,
+}: TableRowProps): ReactElement {
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
   const { gutter, labelWidth, isNarrow } = layout;
-  const paddingLeft = gutter + (isNarrow ? spacing.xxs : spacing.sm);
+  const paddingLeft = isNarrow ? spacing.xs : spacing.sm;
   return (
     <View style={[styles.row, { paddingRight: gutter }]}>
-      <Animated.View style={[styles.label, { width: labelWidth, paddingLeft }, pinnedStyle]}>
-        {label}
+      <Animated.View
+        style={[styles.pinned, { width: labelWidth, paddingLeft: gutter }, pinnedStyle]}
+      >
+        <View style={[styles.label, { paddingLeft }, labelStyle]}>{label}</View>
       </Animated.View>
       {children}
     </View>
@@ -30,5 +39,6 @@ export function TableRow({ layout, scrollX, label, children }: TableRowProps): R
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  label: { zIndex: 1, justifyContent: 'center', backgroundColor: colors.background },
+  pinned: { zIndex: 1, backgroundColor: colors.background },
+  label: { flexGrow: 1, justifyContent: 'center' },
 });

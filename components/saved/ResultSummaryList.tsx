@@ -5,6 +5,8 @@ import { formatDate } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
 import { ResultSummaryRow, type ResultSummaryRowProps } from './ResultSummaryRow';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export type ResultSummaryListProps<Summary extends ResultSummary> = Omit<
   FlatListProps<Summary>,
   'data' | 'renderItem'
@@ -40,7 +42,7 @@ export function ResultSummaryList<Summary extends ResultSummary>({
         return (
           <ResultSummaryRow
             summary={item}
-            subtitle={`${item.portfolioName} · ${date}`}
+            subtitle={`${item.portfolioName} · ${date.replace(/ /g, NO_BREAK_SPACE)}`}
             isFirst={index === 0}
             isLast={index === summaries.length - 1}
             isSelected={isSelected}

@@ -4,6 +4,7 @@ import { MAX_RESULT_BATCH_SIZE } from '@/domain/api/results';
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { ScenarioResult } from '@/domain/result';
 import { applySavedResultChanges, type SavedResultChange } from '@/domain/savedResult';
+import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import { subscribeToRefreshTriggers } from '../refreshTriggers';
 import type { SyncState } from '../sync/syncState';
 import { createTaskQueue } from '../sync/taskQueue';
@@ -102,7 +103,7 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
       store.setState({ syncErrorCode: null });
     } catch (error) {
       store.setState({ syncErrorCode: getErrorCode(error) });
-      if (!(error instanceof AppError)) crashReporter.reportError(error);
+      reportUnexpectedError(crashReporter, error);
     }
   }
 
