@@ -53,13 +53,13 @@ export function ComposerNotices({
       )}
       {rejectedEdits
         .filter(({ edit }) => edit.portfolioId === portfolio.id)
-        .map(({ id, edit, errorCode }) => (
+        .map((rejectedEdit) => (
           <Banner
-            key={id}
+            key={rejectedEdit.id}
             tone="error"
-            title={`Not saved, so not analysed: ${ERROR_MESSAGES[errorCode]}`}
-            message={describeEdit(edit, portfolio, locale)}
-            onDismiss={() => onDismissRejectedEdit(id)}
+            title={`Not saved, so not analysed: ${ERROR_MESSAGES[rejectedEdit.errorCode]}`}
+            message={describeEdit(rejectedEdit, locale)}
+            onDismiss={() => onDismissRejectedEdit(rejectedEdit.id)}
           />
         ))}
     </>
