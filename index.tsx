@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { initializeApp } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';
+import { unavailableBilling } from '@/lib/billing';
 import { initializeDeviceAuth } from '@/lib/deviceAuth';
 import { createDeviceServices } from '@/lib/deviceServices';
 import { createFirebaseApi, createFirebaseSession } from '@/lib/firebase';
@@ -16,6 +17,7 @@ const services: AppServices = {
   ...createDeviceServices(),
   session: createFirebaseSession(initializeDeviceAuth(firebaseApp)),
   api: createFirebaseApi(getFunctions(firebaseApp)),
+  billing: unavailableBilling,
   crashReporter: createSentryCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   config: config.app,
 };

@@ -11,6 +11,7 @@ import {
   DEV_FIREBASE_OPTIONS,
   type EmulatorAddresses,
 } from './emulatorServices';
+import { createFakeBilling } from './fakeBilling';
 
 type PlatformServices = ReturnType<typeof createDeviceServices> &
   ReturnType<typeof createEmulatorServices>;
@@ -45,8 +46,10 @@ function createBrowserServices(): PlatformServices {
 }
 
 export function createDevServices(): AppServices {
+  const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
   return {
-    ...(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices()),
+    ...services,
+    billing: createFakeBilling({ ...services, getMode: () => 'succeed' }),
     crashReporter: { reportError: console.error },
   };
 }

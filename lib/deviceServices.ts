@@ -6,7 +6,7 @@ import { deviceSharing } from './deviceSharing';
 import { subscribeToForeground } from './foreground';
 import type { AppServices } from './services';
 
-type DeviceServices = Omit<AppServices, 'api' | 'session' | 'crashReporter' | 'config'>;
+type DeviceServices = Omit<AppServices, 'api' | 'session' | 'billing' | 'crashReporter' | 'config'>;
 
 /** Creates the adapters that need no configuration. */
 export function createDeviceServices(): DeviceServices {

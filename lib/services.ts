@@ -1,4 +1,5 @@
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api/contracts';
+import type { Billing } from './billing';
 
 export type Unsubscribe = () => void;
 
@@ -59,6 +60,7 @@ export interface AppServices {
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   sharing: Sharing;
+  billing: Billing;
   config: AppConfig;
   /** The BCP 47 tag for numbers and dates. */
   locale: string;

@@ -1,6 +1,7 @@
 import type { AppServices, KeyValueStorage } from '@/lib/services';
 import { createUserStorage } from '@/lib/userStorage';
 import { createFxStore, type FxStore } from './fxStore';
+import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
 import { createResultsStore, type ResultsStore } from './results/resultsStore';
 import { createRunHistoryStore, type RunHistoryStore } from './runs/runHistoryStore';
 import { createRunStore, type RunStore } from './runs/runStore';
@@ -13,6 +14,7 @@ export interface UserStores {
   storage: KeyValueStorage;
   sync: SyncStore;
   fx: FxStore;
+  purchases: PurchaseStore;
   results: ResultsStore;
   runs: RunStore;
   runHistory: RunHistoryStore;
@@ -60,6 +62,7 @@ export function createUserStores(services: AppServices, userId: string): UserSto
     storage: scope.storage,
     sync,
     fx: createFxStore(scope, sync),
+    purchases: createPurchaseStore(scope, sync),
     results,
     runs,
     runHistory,

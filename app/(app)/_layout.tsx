@@ -16,6 +16,10 @@ export default function SignedInLayout(): ReactElement | null {
     <UserStoresContext value={stores}>
       <Stack screenOptions={stackScreenOptions}>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+        <Stack.Screen
+          name="paywall"
+          options={{ headerShown: false, animation: 'slide_from_bottom' }}
+        />
         <Stack.Screen name="result/[runId]/index" options={{ title: 'Result' }} />
         <Stack.Screen name="result/[runId]/history" options={{ title: 'Past episodes' }} />
         <Stack.Screen name="result/[runId]/episode" options={{ title: 'Past episode' }} />

@@ -6,6 +6,7 @@ import { createChatScenarioModel } from '@/functions/src/scenarios/model/chatSce
 import { readModelSettings } from '@/functions/src/scenarios/model/modelSettings';
 import { devMailer } from './devMailer';
 import { DEV_SITE_SETTINGS } from './devSiteSettings';
+import { devStoreVerifiers } from './devStoreVerifiers';
 import { fakeFxFeed } from './fakeFxFeed';
 import { createDevModel } from './model/devModel';
 
@@ -18,5 +19,6 @@ export = createFunctions(() => ({
   mailer: process.env.SMTP_URL ? createSmtpMailer(readSmtpSettings()) : devMailer,
   signInSecret: 'dev-sign-in-secret',
   siteSettings: DEV_SITE_SETTINGS,
+  storeVerifiers: devStoreVerifiers,
   fxFeed: process.env.FX_FEED_URL ? createHttpFxFeed(readFxFeedSettings()) : fakeFxFeed,
 }));

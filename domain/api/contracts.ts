@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { authContracts } from './auth';
+import { billingContracts } from './billing';
 import { fxContracts } from './fx';
 import { resultContracts } from './results';
 import { scenarioContracts } from './scenarios';
@@ -17,6 +18,7 @@ const DEFAULT_TIMEOUT_MS = 20_000;
 /** Every callable's input and output, declared once for the app and the functions. */
 export const CONTRACTS = {
   ...authContracts,
+  ...billingContracts,
   ...fxContracts,
   ...resultContracts,
   ...scenarioContracts,

@@ -1,6 +1,7 @@
 import { deleteAccount } from './auth/deleteAccount';
 import { requestCode } from './auth/requestCode';
 import { verifyCode } from './auth/verifyCode';
+import { verifyPurchase } from './billing/verifyPurchase';
 import type { Callable } from './callable';
 import { getFxRates } from './fx/getFxRates';
 import { sync } from './portfolios/sync';
@@ -24,6 +25,8 @@ export const CALLABLES: readonly Callable[] = [
   requestCode,
   verifyCode,
   deleteAccount,
+  // Billing
+  verifyPurchase,
   // Exchange rates
   getFxRates,
   // Analysis

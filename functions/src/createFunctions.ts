@@ -1,6 +1,12 @@
 import { onInit } from 'firebase-functions/core';
 import { onCall, onRequest, type CallableRequest } from 'firebase-functions/https';
+import { onMessagePublished } from 'firebase-functions/pubsub';
 import { getCallTimeoutMs } from '@/domain/api/contracts';
+import {
+  handleAppStoreRequest,
+  handleStoreNotification,
+  PLAY_NOTIFICATION_TOPIC,
+} from './billing/notifications';
 import type { Caller } from './callable';
 import { CALLABLES } from './callables';
 import type { FunctionDependencies } from './dependencies';
@@ -42,6 +48,13 @@ export function createFunctions(
 
   return {
     ...Object.fromEntries(callableFunctions),
+    appStoreNotifications: onRequest(async (request, response) => {
+      response.sendStatus(await handleAppStoreRequest(request.body, dependencies));
+    }),
+    playNotifications: onMessagePublished(
+      { topic: PLAY_NOTIFICATION_TOPIC, retry: true },
+      (event) => handleStoreNotification('play_store', event.data.message.json, dependencies),
+    ),
     web: onRequest((request, response) => handleWebRequest(request, response, dependencies)),
   };
 }

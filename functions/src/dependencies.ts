@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './auth/mailer';
+import type { StoreVerifiers } from './billing/storeVerifier';
 import type { FxFeed } from './fx/fxFeed';
 import type { ScenarioModel } from './scenarios/model/scenarioModel';
 import type { SiteSettings } from './web/siteSettings';
@@ -16,4 +17,5 @@ export interface FunctionDependencies {
   /** The HMAC key for sign-in codes, and for the addresses in sign-in records. */
   signInSecret: string;
   scenarioModel: ScenarioModel;
+  storeVerifiers: StoreVerifiers;
 }

@@ -1,4 +1,5 @@
 import { createSmtpMailer, readSmtpSettings } from './auth/smtpMailer';
+import { createReleaseVerifiers } from './billing/releaseVerifiers';
 import { createFunctions } from './createFunctions';
 import { requireVariable } from './environment';
 import { createFirebaseDependencies } from './firebaseDependencies';
@@ -13,5 +14,6 @@ export = createFunctions(() => ({
   mailer: createSmtpMailer(readSmtpSettings()),
   signInSecret: requireVariable('SIGN_IN_SECRET'),
   siteSettings: readSiteSettings(),
+  storeVerifiers: createReleaseVerifiers(),
   fxFeed: createHttpFxFeed(readFxFeedSettings()),
 }));

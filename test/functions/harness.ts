@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { DEV_SITE_SETTINGS } from '@/dev/functions/devSiteSettings';
+import { devStoreVerifiers } from '@/dev/functions/devStoreVerifiers';
 import { userRecordSchema, type UserRecord } from '@/domain/account';
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api/contracts';
 import { CALLABLES } from '@/functions/src/callables';
@@ -28,6 +29,7 @@ export function createTestServer(overrides: Partial<FunctionDependencies> = {}) 
     scenarioModel: createFakeModel(),
     mailer: createFakeMailer(),
     signInSecret: 'test-sign-in-secret',
+    storeVerifiers: devStoreVerifiers,
     fxFeed: { fetchRates: async () => ({ rates: buildFxRates().rates, attribution: null }) },
     siteSettings: DEV_SITE_SETTINGS,
     ...overrides,

@@ -5,6 +5,7 @@ import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import { createStore, type StoreApi } from 'zustand';
 import { AppProviders } from '@/AppProviders';
 import { createEmulatorServices, DEV_FIREBASE_OPTIONS } from '@/dev/emulatorServices';
+import { createFakeBilling } from '@/dev/fakeBilling';
 import { AppError } from '@/domain/errors';
 import { createDeviceServices } from '@/lib/deviceServices';
 import type { AppServices, KeyValueStorage } from '@/lib/services';
@@ -59,6 +60,7 @@ function createTestServices({ id, storage, isOnlineStore }: Device): AppServices
     config,
     storage,
     connectivity: { isOnline: isOnlineStore.getState, subscribe: isOnlineStore.subscribe },
+    billing: createFakeBilling({ storage, createId: randomUUID, getMode: () => 'succeed' }),
     crashReporter: { reportError: jest.fn() },
     locale: 'en-AU',
     createId: randomUUID,

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+import { accountSchema } from '../account';
+import { receiptSchema } from '../billing';
+
+export const billingContracts = {
+  /** Sets the caller's plan from a store receipt. Repeating the call changes nothing. */
+  verifyPurchase: {
+    input: z.object({ receipt: receiptSchema }),
+    output: z.object({ account: accountSchema }),
+  },
+};
