@@ -58,31 +58,33 @@ export const HoldingRow = memo(function HoldingRow({
   }
 
   return (
-    <GroupedRow isFirst={isFirst} isLast={isLast}>
+    <GroupedRow isFirst={isFirst || isDragging} isLast={isLast || isDragging}>
       <SwipeToDelete onDelete={() => onDelete(holding.id)}>
-        <View style={[styles.row, isDragging && styles.dragging]}>
-          <PressableSurface
-            aria-label={labelParts.filter(Boolean).join(', ')}
-            accessibilityHint="Opens the holding for editing"
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={runAccessibilityAction}
-            onPress={() => onEdit(holding.id)}
-            style={styles.content}
-          >
-            <HoldingRowContent {...contentProps} />
-          </PressableSurface>
-          {/* Screen readers move a row with its actions, so the handle is hidden from them. */}
-          <Pressable
-            aria-hidden
-            aria-label={`Drag ${holding.ticker}`}
-            tabIndex={-1}
-            delayLongPress={DRAG_DELAY_MS}
-            onLongPress={onDragStart}
-            style={styles.handle}
-          >
-            <Icon name="menu" size={iconSizes.sm} color={colors.textSecondary} />
-          </Pressable>
-        </View>
+        {(isSwiped) => (
+          <View style={[styles.row, isDragging && styles.dragging]}>
+            <PressableSurface
+              aria-label={labelParts.filter(Boolean).join(', ')}
+              accessibilityHint="Opens the holding for editing"
+              accessibilityActions={accessibilityActions}
+              onAccessibilityAction={runAccessibilityAction}
+              onPress={isSwiped ? undefined : () => onEdit(holding.id)}
+              style={styles.content}
+            >
+              <HoldingRowContent {...contentProps} />
+            </PressableSurface>
+            {/* Screen readers move a row with its actions, so the handle is hidden from them. */}
+            <Pressable
+              aria-hidden
+              aria-label={`Drag ${holding.ticker}`}
+              tabIndex={-1}
+              delayLongPress={DRAG_DELAY_MS}
+              onLongPress={onDragStart}
+              style={styles.handle}
+            >
+              <Icon name="menu" size={iconSizes.sm} color={colors.textSecondary} />
+            </Pressable>
+          </View>
+        )}
       </SwipeToDelete>
     </GroupedRow>
   );

@@ -5,7 +5,7 @@ import { getMajorCurrency } from '@/domain/currency';
 import type { HoldingPreview } from '@/domain/holdingPreview';
 import { formatMoney } from '@/domain/money';
 import { formatWeight } from '@/domain/percent';
-import { formatMagnitude } from '@/domain/numberFormat';
+import { formatRate } from '@/domain/resultText';
 import { useLocale } from '@/hooks/useLocale';
 
 const NO_FIGURE = '—';
@@ -22,7 +22,7 @@ export function HoldingSummary({
   baseCurrency,
 }: HoldingSummaryProps): ReactElement {
   const locale = useLocale();
-  const rateText = rate === null ? 'no rate yet' : `at ${formatMagnitude(rate, locale, 4)}`;
+  const rateText = rate === null ? 'no rate yet' : `at ${formatRate(rate, locale)}`;
   const needsRate = getMajorCurrency(currency) !== baseCurrency;
 
   return (

@@ -48,7 +48,7 @@ export const PortfolioCard = memo(function PortfolioCard({
           </AppText>
           <View style={styles.details}>
             {isPending && <PendingMarker />}
-            <AppText variant="caption" tone="secondary">
+            <AppText variant="caption" tone="secondary" style={styles.count}>
               {`${baseCurrency} · ${formatCount(holdings.length, 'holding')}`}
             </AppText>
             <Icon name="chevron-right" size={iconSizes.sm} color={colors.textSecondary} />
@@ -83,9 +83,10 @@ export const PortfolioCard = memo(function PortfolioCard({
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.card },
   body: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xxs },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  name: { flexGrow: 1, flexShrink: 1 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  heading: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  name: { flex: 1 },
+  details: { maxWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  count: { flexShrink: 1 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -13,7 +13,11 @@ const DELETE_DISTANCE = 120;
 /** Leaves the screen's left edge to the system's back gesture. */
 const SWIPE_HIT_SLOP = { left: -spacing.xxxl };
 
-export type SwipeToDeleteProps = { onDelete: () => Promise<void>; children: ReactNode };
+export type SwipeToDeleteProps = {
+  onDelete: () => Promise<void>;
+  /** Receives true during a swipe, whose release must not count as a tap. */
+  children: (isSwiped: boolean) => ReactNode;
+};
 
 function renderDeleteAction(): ReactElement {
   return (
@@ -28,11 +32,13 @@ function renderDeleteAction(): ReactElement {
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   async function deleteRow(): Promise<void> {
     await onDelete();
     // The row is still mounted only if the deletion failed.
     swipeableRef.current?.reset();
+    setIsSwiped(false);
   }
 
   return (
@@ -41,9 +47,11 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       hitSlop={SWIPE_HIT_SLOP}
       rightThreshold={DELETE_DISTANCE}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       onSwipeableOpen={() => void deleteRow()}
     >
-      {children}
+      {children(isSwiped)}
     </ReanimatedSwipeable>
   );
 }

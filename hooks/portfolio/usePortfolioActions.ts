@@ -3,9 +3,11 @@ import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import { getErrorCode } from '@/domain/errors';
 import type { Holding } from '@/domain/holding';
 import { moveHoldingId } from '@/domain/holdingOrder';
+import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
+import type { CrashReporter } from '@/lib/services';
 import { showToast } from '@/lib/toast';
 import type { SyncStore } from '@/stores/sync/syncState';
-import { useErrorReporter } from '../useErrorReporter';
+import { useServices } from '../useServices';
 import { useUserStores } from '../useUserStores';
 
 /** No action rejects: a failure is shown as a toast. */
@@ -19,7 +21,7 @@ interface PortfolioActions {
 function createPortfolioActions(
   sync: SyncStore,
   portfolioId: string,
-  reportError: (error: unknown) => void,
+  crashReporter: CrashReporter,
 ): PortfolioActions {
   const { submitEdit } = sync.getState();
 
@@ -29,7 +31,7 @@ function createPortfolioActions(
   }
 
   function showFailure(error: unknown): void {
-    reportError(error);
+    reportUnexpectedError(crashReporter, error);
     showToast({ tone: 'error', message: ERROR_MESSAGES[getErrorCode(error)] });
   }
 
@@ -73,9 +75,9 @@ function createPortfolioActions(
 
 export function usePortfolioActions(portfolioId: string): PortfolioActions {
   const { sync } = useUserStores();
-  const reportError = useErrorReporter();
+  const { crashReporter } = useServices();
   return useMemo(
-    () => createPortfolioActions(sync, portfolioId, reportError),
-    [sync, portfolioId, reportError],
+    () => createPortfolioActions(sync, portfolioId, crashReporter),
+    [sync, portfolioId, crashReporter],
   );
 }

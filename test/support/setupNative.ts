@@ -33,4 +33,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 
+// Metro compiles this package's source. Its prebuilt files hold worklets in an obsolete format.
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+);
+
 configure({ asyncUtilTimeout: 30_000 });

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { screen, userEvent } from 'expo-router/testing-library';
+import type { Plan } from '@/domain/account';
+import type { FxRates } from '@/domain/fx';
+import { portfolioSchema, type Portfolio } from '@/domain/portfolio';
+import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import { getUserCollection } from '@/functions/src/collections';
+import { buildFxRates } from '../builders';
+import { seedPortfolio } from '../seed';
+import { getAppFirestore, seedUser } from './emulators';
+import { renderApp } from './renderApp';
+
+interface PortfolioAppOptions {
+  portfolios?: Portfolio[];
+  path?: string;
+  plan?: Plan;
+  /** What `getFxRates` returns. The default is fresh, with 1 USD = 1.5 AUD. */
+  fxRates?: FxRates | null;
+  isOnline?: boolean;
+}
+
+export function getPastTimestamp(ageMs: number) {
+  return new Date(Date.now() - ageMs).toISOString();
+}
+
+/** Launches the app for a new user who owns `portfolios`. */
+export async function renderPortfolioApp({
+  portfolios = [],
+  plan = 'free',
+  fxRates = buildFxRates({ fetchedAt: getPastTimestamp(0) }),
+  ...launchOptions
+}: PortfolioAppOptions = {}) {
+  const firestore = getAppFirestore();
+  const user = await seedUser({ plan });
+  await Promise.all(portfolios.map((portfolio) => seedPortfolio(firestore, user.id, portfolio)));
+
+  const app = await renderApp({
+    ...launchOptions,
+    user,
+    services: ({ api }) => ({
+      api: {
+        call: (name, input) =>
+          name === 'getFxRates' ? Promise.resolve({ fxRates } as never) : api.call(name, input),
+      },
+    }),
+  });
+
+  return Object.assign(app, {
+    /** The app learns of the edit at its next sync. */
+    async editOnOtherDevice(edit: PortfolioEdit) {
+      const mutation = {
+        deviceId: randomUUID(),
+        sequenceNumber: 1,
+        updatedAt: getPastTimestamp(0),
+        edit,
+      };
+      await app.services.api.call('sync', { userId: user.id, cursor: null, mutations: [mutation] });
+    },
+
+    async readHoldings(portfolioId: string) {
+      const reference = getUserCollection(firestore, user.id, 'portfolios').doc(portfolioId);
+      return portfolioSchema.parse((await reference.get()).data()).holdings;
+    },
+  });
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+/** Replaces the text of each field, by label. */
+export async function fillFields(textsByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+  }
+}
