@@ -2,8 +2,10 @@ import { router, Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useEntryRoute } from '@/hooks/useEntryRoute';
 
 export default function NotFoundScreen(): ReactElement {
+  const entryRoute = useEntryRoute();
   return (
     <Screen kind="headerless">
       <Stack.Screen options={{ headerShown: false }} />
@@ -11,7 +13,7 @@ export default function NotFoundScreen(): ReactElement {
         icon="compass"
         title="Page not found"
         message="That link doesn’t lead anywhere in Squall. It may be incomplete or out of date."
-        action={{ label: 'Go to Squall', onPress: () => router.replace('/') }}
+        action={{ label: 'Go to Squall', onPress: () => router.dismissTo(entryRoute) }}
       />
     </Screen>
   );

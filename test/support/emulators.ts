@@ -29,11 +29,6 @@ export function getAppFirestore() {
   return getFirestore(getAdminApp());
 }
 
-/** Returns the Auth service that the emulated functions use. */
-export function getAppAuth() {
-  return getAuth(getAdminApp());
-}
-
 /** Creates an account without `requestCode`, whose rate limit all tests would share. */
 export async function seedUser(overrides: Partial<UserRecord> = {}) {
   const user = buildUser(overrides);

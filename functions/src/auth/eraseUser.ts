@@ -1,4 +1,5 @@
 import { userRecordSchema, type UserRecord } from '@/domain/account';
+import { releaseUserPurchases } from '../billing/purchases';
 import { getUserReference } from '../collections';
 import type { FunctionDependencies } from '../dependencies';
 import { revokeUserLinks } from '../sharing/shareLinks';
@@ -25,6 +26,7 @@ async function deleteRecords(user: UserRecord, dependencies: FunctionDependencie
   const { firestore } = dependencies;
   const reference = getUserReference(firestore, user.id);
   await revokeUserLinks(firestore, user.id);
+  await releaseUserPurchases(firestore, user.id);
   await deleteSignInCode(user.email, dependencies);
   await deleteEmailCounters(user.email, dependencies);
   // `recursiveDelete(reference)` would delete the user document even after a descendant failed.
