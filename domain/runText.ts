@@ -37,7 +37,7 @@ const FAILURES: Partial<Record<RunFailureCode, Partial<RunProblem>>> = {
 
 const DISCONNECTION: RunProblem = {
   title: 'Connection lost',
-  message: 'The analysis may still be running. We’ll check again as soon as we can reach Squall.',
+  message: 'The analysis may still be running. We’ll keep checking.',
   quotaNote: 'It uses one analysis only if it finishes. Retry won’t use a second.',
   remedy: 'retry',
   retryLabel: 'Retry',

@@ -16,3 +16,7 @@ export function showToast(content: ToastContent): void {
   if (content.tone === 'success') playSuccessHaptic();
   if (content.tone === 'error') playErrorHaptic();
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

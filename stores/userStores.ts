@@ -41,8 +41,15 @@ export function createUserStores(services: AppServices, userId: string): UserSto
     }
   }
 
+  /** The deletion may have been interrupted, so it is repeated while the ID token is still valid. */
+  async function completeDeletion(): Promise<void> {
+    controller.abort();
+    await Promise.allSettled([services.api.call('deleteAccount', { userId })]);
+    await signOutAndClear();
+  }
+
   const sync = createSyncStore(scope, {
-    onAccountDeleted: () => void signOutAndClear().catch(services.crashReporter.reportError),
+    onAccountDeleted: () => void completeDeletion().catch(services.crashReporter.reportError),
     getDeviceTimeMs: () => Date.now(),
   });
 

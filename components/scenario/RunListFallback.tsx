@@ -28,7 +28,7 @@ export function RunListFallback({
         icon="zap"
         tone="ai"
         title="Ask your first “what if”"
-        message="Describe a market event and see how each of your holdings might react, and why."
+        message="Describe a market event and see how each holding might react, and why."
         action={{ label: 'Run a scenario', icon: 'zap', onPress: onStartScenario }}
       />
     );

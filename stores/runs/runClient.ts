@@ -1,11 +1,12 @@
-import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { ScenarioResult } from '@/domain/result';
 import { RUN_TIMEOUT_MS, runSummarySchema, type Run } from '@/domain/run';
 import { applyRejection, applyServerState, type TrackedRun } from '@/domain/trackedRun';
+import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import type { SyncState } from '../sync/syncState';
 import type { UserScope } from '../userScope';
 
-export const POLL_INTERVAL_MS = 1_000;
+const POLL_INTERVAL_MS = 1_000;
 const MAX_POLL_INTERVAL_MS = 30_000;
 
 /** After one of these, the server may or may not have admitted the run. */
@@ -51,10 +52,6 @@ export function createRunClient(
     return updateRun(runId, (run) => ({ ...run, failedCallCount: run.failedCallCount + 1 }));
   }
 
-  function reportUnexpectedError(error: unknown): void {
-    if (!(error instanceof AppError)) crashReporter.reportError(error);
-  }
-
   /** Returns null when the server has no record of the run. */
   async function findServerRun(runId: string): Promise<Run | null> {
     try {
@@ -94,7 +91,7 @@ export function createRunClient(
     try {
       await refreshRun(runId);
     } catch (error) {
-      reportUnexpectedError(error);
+      reportUnexpectedError(crashReporter, error);
       await countFailedCall(runId);
     }
     schedulePoll(runId);
@@ -125,7 +122,7 @@ export function createRunClient(
   }
 
   async function handleDeliveryError(runId: string, error: unknown): Promise<void> {
-    reportUnexpectedError(error);
+    reportUnexpectedError(crashReporter, error);
     const errorCode = getErrorCode(error);
     const { delivery } = getTrackedRun(runId);
     const isRejection =

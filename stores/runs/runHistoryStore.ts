@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 import type { CallableOutput } from '@/domain/api/contracts';
 import { scenarioContracts } from '@/domain/api/scenarios';
-import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
+import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import { createTaskQueue } from '../sync/taskQueue';
 import type { UserScope } from '../userScope';
 
@@ -47,10 +48,6 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
     loadNextPage,
   }));
 
-  function reportUnexpectedError(error: unknown): void {
-    if (!(error instanceof AppError)) services.crashReporter.reportError(error);
-  }
-
   async function hydrate(): Promise<void> {
     const { value } = await readJson(storage, HISTORY_STORAGE_KEY, storedPageSchema);
     if (value) store.setState({ runs: value.runs, nextCursor: value.nextCursor, isLoaded: true });
@@ -67,7 +64,7 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
       }));
       await writeCachedJson(storage, HISTORY_STORAGE_KEY, { schemaVersion: 1, ...page });
     } catch (error) {
-      reportUnexpectedError(error);
+      reportUnexpectedError(services.crashReporter, error);
       store.setState({ refreshErrorCode: getErrorCode(error) });
     }
   }
@@ -87,7 +84,7 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
       await requestQueue.enqueue(fetchNextPage);
       store.setState({ nextPageStatus: 'idle' });
     } catch (error) {
-      reportUnexpectedError(error);
+      reportUnexpectedError(services.crashReporter, error);
       store.setState({ nextPageStatus: 'failed' });
     }
   }

@@ -26,6 +26,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
 import { useUserStores } from '@/hooks/useUserStores';
+import { hideToast } from '@/lib/toast';
 
 type ComposerProps = { form: ScenarioForm; portfolio: Portfolio };
 
@@ -45,6 +46,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
     const prompt = form.validatePrompt();
     if (prompt === null) return scrollToField();
     Keyboard.dismiss();
+    hideToast();
     const runId = runStore.getState().startRun({
       portfolioId: portfolio.id,
       portfolioName: portfolio.name,
