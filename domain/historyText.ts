@@ -81,7 +81,7 @@ export function describeHistoryMethod(
   return [
     `Measured market moves during each period, in ${baseCurrency}.`,
     'A benchmark represents each holding, so this is not the holdings’ own history.',
-    isPartlyCovered && 'A total describes only the part that it covers.',
+    isPartlyCovered && 'A total describes only the part of the portfolio that it covers.',
     describeExcludedCurrencies(returns),
   ]
     .filter(Boolean)

@@ -45,8 +45,13 @@ export function EpisodeBreakdown({ view, episode }: EpisodeBreakdownProps): Reac
               title={item.ticker}
               titleDetail={item.detail}
               subtitle={item.explanation}
-              value={item.pct === null ? 'Left out' : undefined}
-              trailing={item.pct !== null && <PercentText pct={item.pct} hasArrow />}
+              trailing={
+                item.pct === null ? (
+                  <AppText tone="secondary">Left out</AppText>
+                ) : (
+                  <PercentText pct={item.pct} hasArrow />
+                )
+              }
             />
           </View>
         </GroupedRow>

@@ -39,7 +39,9 @@ export function EpisodeList({ view, onOpenEpisode }: EpisodeListProps): ReactEle
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <AppText tone="secondary">{describeHistoryMethod(returns, view.baseCurrency)}</AppText>
+          <AppText variant="caption" tone="secondary">
+            {describeHistoryMethod(returns, view.baseCurrency)}
+          </AppText>
           <GroupedList>
             <ReturnBar row={projectionRow} tone="ai" />
           </GroupedList>

@@ -10,7 +10,7 @@ import type { MixOutcome } from '@/domain/mixOutcome';
 import { formatPercent } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
 
-const FIGURE_COLUMN_WIDTH = 66;
+const FIGURE_COLUMN_WIDTH = 64;
 
 export type MixOutcomeTableProps = { outcomes: readonly MixOutcome[] };
 
@@ -68,7 +68,7 @@ export function MixOutcomeTable({ outcomes }: MixOutcomeTableProps): ReactElemen
           </View>
           <View style={styles.figures}>
             <View style={columnStyle}>{renderFigure(originalPct, 'body')}</View>
-            <View style={columnStyle}>{renderFigure(newPct, 'rowTitle')}</View>
+            <View style={columnStyle}>{renderFigure(newPct, 'bodyStrong')}</View>
           </View>
         </View>
       ))}
@@ -83,9 +83,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
-  figures: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  figures: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.sm },
   column: { alignItems: 'flex-end' },
 });

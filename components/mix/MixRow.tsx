@@ -39,21 +39,21 @@ export const MixRow = memo(function MixRow({
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <View accessible style={styles.heading}>
-        <View style={styles.group}>
+        <View style={styles.name}>
           <AppText variant="rowTitle">{label}</AppText>
           <AppText variant="caption" tone="secondary">
-            projected <PercentText pct={holding.pctChange} variant="caption" />
+            Projected <PercentText pct={holding.pctChange} variant="caption" />
           </AppText>
         </View>
-        <View style={[styles.group, styles.weight]}>
+        <View style={styles.weight}>
+          <AppText variant="rowTitle" tone={isChanged ? 'action' : 'primary'}>
+            {weightText}
+          </AppText>
           {isChanged && (
             <AppText variant="caption" tone="secondary">
               was {formatWeight(originalWeightPct, locale)}
             </AppText>
           )}
-          <AppText variant="rowTitle" tone={isChanged ? 'action' : 'primary'}>
-            {weightText}
-          </AppText>
         </View>
       </View>
       <View style={styles.controls}>
@@ -87,22 +87,14 @@ export const MixRow = memo(function MixRow({
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  group: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexShrink: 1,
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
-  weight: { marginLeft: 'auto' },
+  name: { flex: 1 },
+  weight: { alignItems: 'flex-end' },
   controls: {
     flexDirection: 'row',
     paddingHorizontal: spacing.xs + spacing.xxs,
-    paddingBottom: spacing.xs,
   },
 });

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   // Negative margins keep the 44 pt touch target from enlarging the card.
-  attribution: { alignItems: 'flex-start', marginVertical: -spacing.md },
+  attribution: { alignItems: 'flex-start', marginVertical: -spacing.md, marginLeft: -spacing.sm },
 });

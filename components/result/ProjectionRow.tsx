@@ -63,17 +63,24 @@ export const ProjectionRow = memo(function ProjectionRow({
           <View style={styles.line}>
             <View style={styles.title}>
               <AppText variant="rowTitle">{ticker}</AppText>
-              <AppText variant="caption" tone="secondary" style={styles.weight}>
+              <AppText variant="caption" tone="secondary">
                 {weightText}
               </AppText>
             </View>
-            <PercentText pct={pctChange} hasArrow />
+            <View style={styles.figure}>
+              <PercentText pct={pctChange} hasArrow />
+            </View>
           </View>
           <View style={styles.line}>
-            <AppText variant="caption" tone="secondary" style={styles.name}>
-              {assetName ? `${assetName} · ${exchange}` : exchange}
+            <AppText
+              variant="caption"
+              tone="secondary"
+              numberOfLines={isExpanded ? undefined : 2}
+              style={styles.name}
+            >
+              {assetName ? `${exchange} · ${assetName}` : exchange}
             </AppText>
-            <Badge tone="ai" label={`${confidence} confidence`} />
+            <Badge tone="ai" label={`${confidence} confidence`} style={styles.figure} />
           </View>
           {assetName === null && (
             <Badge
@@ -115,7 +122,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   title: {
@@ -125,7 +131,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     columnGap: spacing.xs,
   },
-  weight: { flexShrink: 1 },
+  figure: { marginLeft: 'auto' },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%', paddingTop: spacing.xxs },
   mark: { alignSelf: 'flex-start', marginTop: spacing.xxs },
   chevron: { marginTop: spacing.md, marginLeft: -spacing.xs },

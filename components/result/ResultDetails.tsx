@@ -41,7 +41,7 @@ export const ResultDetails = memo(function ResultDetails({
         <GroupedList>
           <ListRow
             title="Try a different mix"
-            subtitle="Change the weights and see the effect at once. It doesn’t use an analysis."
+            subtitle="Change the weights and see the effect. It doesn’t use an analysis."
             leading={<IconTile icon="sliders" />}
             hasChevron
             onPress={() => onOpenMix()}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ResultContent } from '@/components/result/ResultContent';
 import { ResultFallback } from '@/components/result/ResultFallback';
 import { ResultHeaderActions } from '@/components/result/ResultHeaderActions';
+import { ResultHeaderTitle } from '@/components/result/ResultHeaderTitle';
 import { ResultActionFooter } from '@/components/saved/ResultActionFooter';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
@@ -44,6 +45,7 @@ function LoadedResult({ result, view }: LoadedResultProps): ReactElement {
       <Stack.Screen
         options={{
           title,
+          headerTitle: () => <ResultHeaderTitle title={title} />,
           headerRight: () => (
             <ResultHeaderActions
               onOpenMix={navigation.onOpenMix}
