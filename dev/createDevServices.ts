@@ -5,7 +5,9 @@ import { Platform } from 'react-native';
 import { initializeDeviceAuth } from '@/lib/deviceAuth';
 import { createDeviceServices } from '@/lib/deviceServices';
 import type { AppServices } from '@/lib/services';
+import { browserFilePicker } from './browserFilePicker';
 import { browserSharing } from './browserSharing';
+import { createSwitchableNetwork, modeStore } from './controls/modeStore';
 import {
   createEmulatorServices,
   DEV_FIREBASE_OPTIONS,
@@ -42,6 +44,7 @@ function createBrowserServices(): PlatformServices {
     ...createDeviceServices(),
     ...createEmulatorServices(auth, getEmulatorAddresses(window.location.host)),
     sharing: browserSharing,
+    filePicker: browserFilePicker,
   };
 }
 
@@ -49,7 +52,8 @@ export function createDevServices(): AppServices {
   const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
   return {
     ...services,
-    billing: createFakeBilling({ ...services, getMode: () => 'succeed' }),
+    ...createSwitchableNetwork(services),
+    billing: createFakeBilling({ ...services, getMode: () => modeStore.getState().billing }),
     crashReporter: { reportError: console.error },
   };
 }

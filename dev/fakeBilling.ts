@@ -4,9 +4,10 @@ import { addMilliseconds, DAY_MS } from '@/domain/time';
 import type { Billing, PurchaseOutcome } from '@/lib/billing';
 import { readJson } from '@/lib/jsonStorage';
 import type { AppServices } from '@/lib/services';
+import type { Modes } from './controls/modes';
 import { createDevReceipt, parseDevToken } from './devReceipt';
 
-export type BillingMode = 'succeed' | 'fail' | 'cancel' | 'pending' | 'slow' | 'unavailable';
+export type BillingMode = Modes['billing'];
 
 interface FakeBillingOptions extends Pick<AppServices, 'storage' | 'createId'> {
   getMode(): BillingMode;

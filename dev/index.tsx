@@ -2,15 +2,21 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { use, type ReactElement } from 'react';
 import { AppRoot } from '@/AppRoot';
+import { DevControls } from './controls/DevControls';
+import { restoreModes } from './controls/modeStore';
 import { createDevServices } from './createDevServices';
 import { signInFromUrl } from './signInFromUrl';
 
 const services = createDevServices();
-const signInPromise = signInFromUrl(services.session);
+const setupPromise = Promise.all([restoreModes(), signInFromUrl(services.session)]);
 
 function DevApp(): ReactElement {
-  use(signInPromise);
-  return <AppRoot services={services} />;
+  use(setupPromise);
+  return (
+    <AppRoot services={services}>
+      <DevControls />
+    </AppRoot>
+  );
 }
 
 registerRootComponent(DevApp);

@@ -8,7 +8,7 @@ import { subscribeToRefreshTriggers } from './refreshTriggers';
 import type { SyncStore } from './sync/syncState';
 import type { UserScope } from './userScope';
 
-const FX_STORAGE_KEY = 'fx';
+export const FX_STORAGE_KEY = 'fx';
 const MAX_FRESH_AGE_MS = HOUR_MS;
 const AGE_CHECK_INTERVAL_MS = 5 * MINUTE_MS;
 

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { modesSchema, type Modes } from '@/dev/controls/modes';
 import { AppError } from '@/domain/errors';
 import type {
   ModelResponse,
@@ -8,8 +9,8 @@ import type {
 import { interpretScenario } from './interpretScenario';
 import { projectHolding } from './projectHolding';
 
-const DEV_MODEL_MODES = ['valid', 'invalid', 'refusing', 'slow', 'unavailable'] as const;
-export type DevModelMode = (typeof DEV_MODEL_MODES)[number];
+const DEV_MODEL_MODES = modesSchema.shape.model.options;
+type DevModelMode = Modes['model'];
 
 const SLOW_STAGE_MS = 6_000;
 /** No valid ticker contains an underscore. */
