@@ -1,3 +1,4 @@
+import { setGlobalOptions } from 'firebase-functions/options';
 import { createSmtpMailer, readSmtpSettings } from './auth/smtpMailer';
 import { createReleaseVerifiers } from './billing/releaseVerifiers';
 import { createFunctions } from './createFunctions';
@@ -7,6 +8,14 @@ import { createHttpFxFeed, readFxFeedSettings } from './fx/httpFxFeed';
 import { createChatScenarioModel } from './scenarios/model/chatScenarioModel';
 import { readModelSettings } from './scenarios/model/modelSettings';
 import { readSiteSettings } from './web/siteSettings';
+
+setGlobalOptions({
+  // Every function builds all dependencies, so every function receives all secrets.
+  secrets: ['FX_FEED_URL', 'MODEL_API_KEY', 'SIGN_IN_SECRET', 'SMTP_URL'],
+  memory: '512MiB',
+  // Bounds the bill. One instance serves 80 concurrent requests.
+  maxInstances: 10,
+});
 
 export = createFunctions(() => ({
   ...createFirebaseDependencies(),

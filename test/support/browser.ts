@@ -78,5 +78,6 @@ export async function saveScreenshot(page: Page, name: string) {
   await page.screenshot({
     path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
     animations: 'disabled',
+    style: '[aria-label="Dev controls"] { display: none }',
   });
 }
