@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceSharing } from './deviceSharing';
+import { deviceFilePicker } from './filePicker';
 import { subscribeToForeground } from './foreground';
 import type { AppServices } from './services';
 
@@ -14,6 +15,7 @@ export function createDeviceServices(): DeviceServices {
     storage: AsyncStorage,
     connectivity: createDeviceConnectivity(),
     sharing: deviceSharing,
+    filePicker: deviceFilePicker,
     locale: getLocales()[0].languageTag,
     createId: randomUUID,
     subscribeToForeground,

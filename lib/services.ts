@@ -44,6 +44,17 @@ export interface Sharing {
   sharePdf(html: string, fileName: string): Promise<void>;
 }
 
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+  /** Opens the system file picker. Resolves to null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
 export interface AppConfig {
   /** The address of the public pages, without a trailing slash. */
   publicBaseUrl: string;
@@ -60,6 +71,7 @@ export interface AppServices {
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   sharing: Sharing;
+  filePicker: FilePicker;
   billing: Billing;
   config: AppConfig;
   /** The BCP 47 tag for numbers and dates. */

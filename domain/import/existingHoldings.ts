@@ -1,0 +1,42 @@
+import { getMajorCurrency } from '../currency';
+import { Decimal } from '../decimal';
+import { getHoldingKey, type Holding, type HoldingIdentity } from '../holding';
+import type { Position } from './positions';
+
+/** London tickers such as `RR.` are written both with and without their final period. */
+export function getListingKey({ ticker, exchange }: HoldingIdentity): string {
+  return getHoldingKey({ ticker: ticker.replace(/\.$/, ''), exchange });
+}
+
+/** Without an exchange, a position matches the only holding with its ticker and its currency. */
+function findMatchingHolding(
+  position: Position,
+  holdings: readonly Holding[],
+): Holding | undefined {
+  const { ticker, exchange, currency } = position;
+  const [match, otherMatch] = holdings.filter(
+    (holding) =>
+      getListingKey(holding) ===
+        getListingKey({ ticker, exchange: exchange ?? holding.exchange }) &&
+      (currency === null || getMajorCurrency(currency) === getMajorCurrency(holding.currency)),
+  );
+  return otherMatch ? undefined : match;
+}
+
+/** Pounds and pence differ by a factor of 100, so the previous price shows which one is meant. */
+function inferCurrency({ unitPrice, isPriceDerived }: Position, holding: Holding): string | null {
+  if (isPriceDerived) return null;
+  if (unitPrice === null || getMajorCurrency(holding.currency) !== 'GBP') return holding.currency;
+  const priceRatio = Decimal(unitPrice).div(holding.unitPrice);
+  if (priceRatio.gt(10)) return 'GBX';
+  return priceRatio.lt(0.1) ? 'GBP' : holding.currency;
+}
+
+/** Takes what the file does not say from the holding that the position updates. */
+export function completeFromHoldings(position: Position, holdings: readonly Holding[]): Position {
+  if (position.exchange !== null && position.currency !== null) return position;
+  const holding = findMatchingHolding(position, holdings);
+  if (!holding) return position;
+  const currency = position.currency ?? inferCurrency(position, holding);
+  return { ...position, exchange: holding.exchange, currency };
+}

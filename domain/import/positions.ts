@@ -1,0 +1,145 @@
+import { Decimal, type DecimalString } from '../decimal';
+import type { AssetType } from '../holding';
+import { findCurrency } from './currencies';
+import { getQuoteCurrency, parseExchange } from './exchanges';
+import type { ColumnField } from './headings';
+import { isNumberCell, parseNumberCell, type DecimalMark } from './numbers';
+import { findAmountCurrency, resolvePrice, type Amount, type Price } from './price';
+import { getCell, type Row } from './rows';
+import type { Table } from './table';
+import { isTickerCell, padTicker, parseListing, type Listing } from './tickers';
+
+/** A holding as the file states it. Null means that the file does not say. */
+export interface Position extends Price {
+  line: number;
+  ticker: string;
+  exchange: string | null;
+  assetType: AssetType;
+  quantity: DecimalString;
+}
+
+export const SKIP_REASON_LABELS = {
+  cash: 'Cash',
+  unsupported_asset_type: 'Not a stock, ETF or crypto',
+  non_positive_quantity: 'Short or closed position',
+  missing_quantity: 'No readable quantity',
+  invalid_ticker: 'No readable ticker',
+  misaligned_cells: 'More cells than headings: check its commas',
+};
+
+export interface SkippedRow {
+  line: number;
+  label: string;
+  reason: keyof typeof SKIP_REASON_LABELS;
+}
+
+type CellReader = (field: ColumnField) => string;
+
+const TOTAL_LABEL = /\b(sub)?totals?\b|^(summe|gesamt|totaal)/i;
+const SECTION_TITLE = /^(chess|stocks?|etfs?|funds?|bonds?|cash|other|notes?|\S{6,})$/i;
+const CASH_TICKER = /(^|[^a-z])cash|^pending |\*\*$|^(USD|AUD|EUR|GBP|CAD|NZD|HKD|CHF|JPY)$/i;
+const CASH_TEXT = /\b(cash|money market|forex|currency)\b/i;
+const OPTION_TICKER = /\d{6} ?[CP]\d|\d ?(CALL|PUT)$|\d [CP]$/i;
+const UNSUPPORTED_TYPE = /\b(opt(ion)?|fut(ure)?|bond|bill|warrant|cfd)s?\b|fixed income/i;
+const FUND_TEXT = /\b(etfs?|etp|ucits|funds?|ishares|vanguard|spdr|betashares)\b/i;
+const SALE_SIDE = /\b(sell|sold|sale|short)\b/i;
+
+/** Titles, totals and footers are not positions, so they are dropped without a notice. */
+function isPositionRow(row: Row, readCell: CellReader): boolean {
+  const tickerCell = readCell('ticker');
+  if (TOTAL_LABEL.test(tickerCell)) return false;
+  if (!tickerCell && !readCell('price') && row.cells.some((cell) => TOTAL_LABEL.test(cell))) {
+    return false;
+  }
+  const otherCells = row.cells.filter((cell) => cell && cell !== tickerCell);
+  if (/\d/.test(readCell('quantity'))) return true;
+  if (otherCells.some(isNumberCell)) return true;
+  const isTitle = otherCells.length === 0 && SECTION_TITLE.test(parseListing(tickerCell).ticker);
+  return !isTitle && isTickerCell(tickerCell);
+}
+
+/** CASH is also a ticker, and funds have "cash" in their names, so the price must agree. */
+function isCash(readCell: CellReader, quantity: string | null, { unitPrice }: Price): boolean {
+  if (FUND_TEXT.test(readCell('assetType')) && unitPrice !== '1') return false;
+  if (CASH_TEXT.test(readCell('assetType'))) return !/crypto/i.test(readCell('assetType'));
+  if (CASH_TICKER.test(readCell('ticker')) && (unitPrice ?? '1') === '1') return true;
+  const isUnquoted = quantity === null || unitPrice === '1' || !readCell('ticker');
+  return isUnquoted && CASH_TEXT.test(readCell('name'));
+}
+
+/** Returns null for an option, a bond or another type that a portfolio cannot hold. */
+function readAssetType(readCell: CellReader, exchange: string | null): AssetType | null {
+  const type = readCell('assetType');
+  if (OPTION_TICKER.test(readCell('ticker'))) return null;
+  const isFund = FUND_TEXT.test(`${type} ${readCell('name')}`);
+  // An ETF can be classed as fixed income, but an option on an ETF is still an option.
+  if (UNSUPPORTED_TYPE.test(type) && !(isFund && /bond|income/i.test(type))) return null;
+  if (isFund) return 'etf';
+  return exchange === 'Crypto' || /crypto/i.test(type) ? 'crypto' : 'stock';
+}
+
+/** Returns the currency that the ticker's suffix or the exchange implies for a quoted price. */
+function inferCurrency(
+  listing: Listing,
+  exchange: string | null,
+  priceCell: string,
+): string | null {
+  // London quotes in pence or pounds, and a coin in any currency, unless the ticker says which.
+  const isOpen = exchange === 'LSE' || exchange === 'Crypto';
+  const currency = listing.currency ?? (isOpen ? null : getQuoteCurrency(exchange));
+  // The code of every dollar ends in D. U+FFFD is an undecodable symbol, such as a pound sign.
+  const isContradicted = priceCell.includes('$')
+    ? !currency?.endsWith('D')
+    : /\ufffd/.test(priceCell);
+  return isContradicted ? null : currency;
+}
+
+/** Reads one row. Returns null for a row that is not a position. A sale has a negative quantity. */
+export function readPosition(
+  row: Row,
+  { header, columns }: Table,
+  decimalMark: DecimalMark,
+): Position | SkippedRow | null {
+  const readCell: CellReader = (field) => getCell(row, columns[field]);
+  if (!isPositionRow(row, readCell)) return null;
+
+  const readHeading: CellReader = (field) => getCell({ ...row, cells: header }, columns[field]);
+  const readAmount = (field: ColumnField): Amount => ({
+    value: parseNumberCell(readCell(field), decimalMark),
+    currency: findAmountCurrency(readCell(field), readHeading(field)),
+  });
+  const skipRow = (reason: SkippedRow['reason']): SkippedRow => ({
+    line: row.line,
+    label: readCell('ticker') || readCell('name') || (row.cells.find(Boolean) ?? ''),
+    reason,
+  });
+
+  const quantity = parseNumberCell(readCell('quantity'), decimalMark);
+  const rowCurrency = findCurrency(readCell('currency'));
+  const price = resolvePrice(quantity, readAmount('price'), readAmount('value'), rowCurrency);
+  const listing = parseListing(readCell('ticker'));
+  const statedExchange = listing.exchange ?? parseExchange(readCell('exchange'), price.currency);
+  const assetType = readAssetType(readCell, statedExchange);
+
+  if (isCash(readCell, quantity, price)) return skipRow('cash');
+  if (assetType === null) return skipRow('unsupported_asset_type');
+  if (header.length > 0 && row.cells.slice(header.length).some(isNumberCell)) {
+    return skipRow('misaligned_cells');
+  }
+  if (!isTickerCell(readCell('ticker'))) return skipRow('invalid_ticker');
+  if (quantity === null) return skipRow('missing_quantity');
+
+  const exchange = assetType === 'crypto' ? 'Crypto' : statedExchange;
+  const canInferCurrency = !price.isPriceDerived && !/[a-z]/i.test(readCell('currency'));
+  const priceText = readHeading('price') + readCell('price');
+  return {
+    line: row.line,
+    ticker: padTicker(listing.ticker, exchange),
+    exchange,
+    assetType,
+    quantity: SALE_SIDE.test(readCell('side')) ? Decimal(quantity).abs().neg().toFixed() : quantity,
+    ...price,
+    currency:
+      price.currency ?? (canInferCurrency ? inferCurrency(listing, exchange, priceText) : null),
+  };
+}

@@ -1,0 +1,92 @@
+import { mapColumnsByContent, mapHeadedColumns, type ColumnMapping } from './columns';
+import { isKnownHeading, isUnusedHeading, mapHeadings, type Columns } from './headings';
+import { flattenStatement } from './interactiveBrokers';
+import { isNumberCell } from './numbers';
+import { getCell, splitRows, type Row, type SplitText } from './rows';
+import { isTickerCell } from './tickers';
+
+export interface Table extends SplitText, ColumnMapping {
+  /** Empty when the table has no header row. */
+  header: string[];
+}
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+
+function isTextRow({ cells }: Row): boolean {
+  return cells.length > 1 && !cells.some(isNumberCell);
+}
+
+function isHoldingsHeader(row: Row): boolean {
+  if (!isTextRow(row)) return false;
+  const { ticker, quantity } = mapHeadings(row.cells);
+  return ticker !== undefined && quantity !== undefined;
+}
+
+/** Recognises any table's header: by two familiar headings, or by words in place of the numbers. */
+function isHeader(row: Row, { quantity, price }: Columns): boolean {
+  if (!isTextRow(row)) return false;
+  const headings = row.cells.filter((cell) => isKnownHeading(cell) || isUnusedHeading(cell));
+  const isWord = (index: number | undefined): boolean => /^[a-z]{3}\D*$/i.test(getCell(row, index));
+  return headings.length >= 2 || (isWord(quantity) && isWord(price));
+}
+
+function getHeaderKey({ cells }: Row): string {
+  return cells.filter(Boolean).join().toLowerCase();
+}
+
+/** Selects the rows under `header` and its repetitions. A different header ends a section. */
+function selectBodyRows(rows: readonly Row[], header: Row): Row[] {
+  const columns = mapHeadings(header.cells);
+  const bodyRows: Row[] = [];
+  let isInSection = false;
+  for (const row of rows) {
+    if (row === header) isInSection = true;
+    else if (isHeader(row, columns)) isInSection = getHeaderKey(row) === getHeaderKey(header);
+    else if (isInSection) bodyRows.push(row);
+  }
+  return bodyRows;
+}
+
+function findHeadedTable(splitText: SplitText): Table | null {
+  const allRows = flattenStatement(splitText.rows);
+  const header = allRows.find(isHoldingsHeader);
+  if (!header) return null;
+  const rows = selectBodyRows(allRows, header);
+  return { ...splitText, rows, header: header.cells, ...mapHeadedColumns(header.cells, rows) };
+}
+
+function isDataRow({ cells }: Row): boolean {
+  return cells.length > 1 && cells.some(isNumberCell) && cells.some(isTickerCell);
+}
+
+/** Builds a table from rows that have no header, or one with unfamiliar headings. */
+function createUnmappedTable(splitText: SplitText, dataRows: readonly Row[]): Table | null {
+  const headerIndex = splitText.rows.findIndex((row) => row === dataRows[0]) - 1;
+  const header = splitText.rows[headerIndex];
+  const mapping = mapColumnsByContent(dataRows);
+  if (!header || !isTextRow(header) || header.cells.filter(Boolean).length < 2) {
+    return dataRows.length > 0 ? { ...splitText, ...mapping, header: [] } : null;
+  }
+  return {
+    ...splitText,
+    rows: selectBodyRows(splitText.rows, header),
+    header: header.cells,
+    columns: mapHeadings(header.cells),
+    isCertain: false,
+  };
+}
+
+/** Uses the first delimiter that reveals a known header, or else the one with most data rows. */
+export function findTable(text: string): Table | null {
+  const splitTexts: SplitText[] = [];
+  for (const delimiter of DELIMITERS) {
+    const splitText = splitRows(text, delimiter);
+    const table = findHeadedTable(splitText);
+    if (table) return table;
+    splitTexts.push(splitText);
+  }
+  const best = splitTexts
+    .map((splitText) => ({ splitText, dataRows: splitText.rows.filter(isDataRow) }))
+    .reduce((first, second) => (second.dataRows.length > first.dataRows.length ? second : first));
+  return createUnmappedTable(best.splitText, best.dataRows);
+}
