@@ -9,10 +9,12 @@ export type ResultState =
 
 /** Loads a result from memory, the device cache or the server, in that order. */
 export function useResult(runId: string): ResultState {
-  const { loadResult, getLoadedResult } = useUserStores().results.getState();
-  const state = useAsyncValue(useCallback(() => loadResult(runId), [loadResult, runId]));
+  const { results } = useUserStores();
+  const state = useAsyncValue(
+    useCallback(() => results.getState().loadResult(runId), [results, runId]),
+  );
   if (state.status === 'ready') return { status: 'ready', result: state.value };
 
-  const loadedResult = getLoadedResult(runId);
+  const loadedResult = results.getState().getLoadedResult(runId);
   return loadedResult ? { status: 'ready', result: loadedResult } : state;
 }

@@ -8,30 +8,24 @@ import { Button } from '@/components/ui/Button';
 import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { Screen } from '@/components/ui/Screen';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
+import { useEntryRoute } from '@/hooks/useEntryRoute';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
 
 export default function SharedResultScreen(): ReactElement {
   const { token } = useLocalSearchParams<{ token: string }>();
   const { api } = useServices();
-  const { disclaimerAcceptedAt, userId } = useSession();
+  const entryRoute = useEntryRoute();
   const isOnline = useIsOnline();
   const shared = useAsyncValue(useCallback(() => api.call('getShared', { token }), [api, token]));
   const view = shared.status === 'ready' ? shared.value.sharedResult : null;
-
-  /** The router ignores navigation to a guarded route, so this picks the one that is open. */
-  function enterApp(): void {
-    if (disclaimerAcceptedAt === null) router.dismissTo('/disclaimer');
-    else router.dismissTo(userId === null ? '/sign-in' : '/');
-  }
 
   return (
     <Screen
       kind="pushed"
       isScrollable={view === null}
       header={view && <DisclaimerBanner />}
-      footer={<Button label="Get the app" onPress={enterApp} />}
+      footer={<Button label="Get the app" onPress={() => router.dismissTo(entryRoute)} />}
     >
       <Stack.Screen options={{ title: view?.assumptions.title ?? 'Shared result' }} />
       {shared.status === 'loading' && <ResultSkeleton />}

@@ -1,0 +1,54 @@
+import { randomBytes } from 'node:crypto';
+import type { ScenarioResult } from '@/domain/result';
+import { createResultSummary } from '@/domain/savedResult';
+import { SHARE_TOKEN_LENGTH } from '@/domain/shareLink';
+import { getRootCollection } from '@/functions/src/collections';
+import {
+  buildAssumptions,
+  buildHolding,
+  buildPortfolio,
+  buildProjection,
+  buildResult,
+} from '../builders';
+import { seedSavedResults } from '../seed';
+import { getAppFirestore, seedUser } from './emulators';
+
+/** Builds a result of equally weighted ASX holdings from their projected changes. */
+export function buildTitledResult(
+  title: string,
+  pctChangeByTicker: Record<string, string> = { BHP: '-10' },
+  baseCurrency = 'AUD',
+) {
+  const entries = Object.entries(pctChangeByTicker);
+  return buildResult({
+    portfolio: buildPortfolio({
+      baseCurrency,
+      holdings: entries.map(([ticker]) => buildHolding({ ticker })),
+    }),
+    assumptions: buildAssumptions({ title }),
+    projections: entries.map(([ticker, pctChange]) => buildProjection({ ticker, pctChange })),
+  });
+}
+
+export async function seedUserWithSavedResults(...results: ScenarioResult[]) {
+  const user = await seedUser({ plan: 'pro' });
+  await seedSavedResults(getAppFirestore(), user.id, results);
+  return user;
+}
+
+/** Creates an account that has saved and shared `result`. */
+export async function seedUserWithLink(result = buildTitledResult('Recession')) {
+  const user = await seedUserWithSavedResults(result);
+  const token = randomBytes(SHARE_TOKEN_LENGTH / 2).toString('hex');
+  await getRootCollection(getAppFirestore(), 'shareLinks')
+    .doc(token)
+    .set({
+      schemaVersion: 1,
+      ...createResultSummary(result),
+      token,
+      createdAt: result.createdAt,
+      userId: user.id,
+      revoked: false,
+    });
+  return { user, token };
+}
