@@ -64,7 +64,7 @@ export function describeCoverage(historicalReturn: HistoricalReturn, locale: str
   return returnPct === null ? `Covers ${coverage}, too little for a total` : `Covers ${coverage}`;
 }
 
-export function describeExcludedCurrencies(returns: readonly HistoricalReturn[]): string | null {
+function describeExcludedCurrencies(returns: readonly HistoricalReturn[]): string | null {
   const currencies = [...new Set(returns.flatMap(({ excludedCurrencies }) => excludedCurrencies))];
   if (currencies.length === 0) return null;
   return `Currency moves are excluded for ${formatList(currencies)}, which our history doesn’t cover.`;
