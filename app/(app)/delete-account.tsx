@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { KeyPoint } from '@/components/account/KeyPoint';
 import { RequestStatus } from '@/components/account/RequestStatus';
 import { AppText } from '@/components/ui/AppText';
@@ -22,15 +23,15 @@ import { showToast } from '@/lib/toast';
 
 export default function DeleteAccountScreen(): ReactElement {
   const { api } = useServices();
-  const { signOutAndClear } = useUserStores();
-  const accountName = useAccount()?.account.email ?? 'your account';
+  const { userId, signOutAndClear } = useUserStores();
+  const email = useAccount()?.account.email;
   const { openSubscriptionSettings } = useSubscriptionActions();
   const isOnline = useIsOnline();
   const [isConfirmVisible, setIsConfirmVisible] = useState(false);
   const showConfirmation = useOnlineAction(() => setIsConfirmVisible(true));
 
   const deletion = useAsyncAction(async () => {
-    await api.call('deleteAccount', {});
+    await api.call('deleteAccount', { userId });
     await signOutAndClear();
     showToast({ tone: 'success', message: 'Your account has been deleted.' });
   }, useErrorReporter());
@@ -56,13 +57,16 @@ export default function DeleteAccountScreen(): ReactElement {
       }
     >
       <Stack.Screen options={{ title: 'Delete account' }} />
-      <AppText variant="bodyLarge" tone="secondary">
-        This permanently deletes <AppText variant="rowTitle">{accountName}</AppText> from Squall.
-      </AppText>
+      <View>
+        <AppText variant="bodyLarge" tone="secondary">
+          This permanently deletes your Squall account.
+        </AppText>
+        {!!email && <AppText variant="rowTitle">{email}</AppText>}
+      </View>
       <Banner
         tone="warning"
         title="Store billing continues"
-        message="Deleting your account doesn’t cancel a subscription. The App Store or Google Play keeps billing you until you cancel it there."
+        message="Deleting your account doesn’t cancel a subscription. Your app store keeps billing you until you cancel it there."
         action={{ label: 'Manage subscription', onPress: openSubscriptionSettings }}
       />
       <KeyPoint

@@ -4,7 +4,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
-import { CODE_LIFETIME_MINUTES } from '@/domain/signIn';
 import { CodeField } from './CodeField';
 import { RequestStatus } from './RequestStatus';
 
@@ -52,10 +51,12 @@ export function CodeStep({
         <AppText role="heading" variant="title">
           Check your email
         </AppText>
-        <AppText variant="bodyLarge" tone="secondary">
-          We sent a code to <AppText variant="rowTitle">{email}</AppText>. It works for{' '}
-          {CODE_LIFETIME_MINUTES} minutes.
-        </AppText>
+        <View>
+          <AppText variant="bodyLarge" tone="secondary">
+            We sent a six-digit code to
+          </AppText>
+          <AppText variant="rowTitle">{email}</AppText>
+        </View>
       </View>
       <View>
         <CodeField code={code} error={fieldError} onChangeText={onChangeText} onSubmit={onSubmit} />

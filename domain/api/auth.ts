@@ -12,5 +12,10 @@ export const authContracts = {
     }),
     output: z.object({ customToken: z.string() }),
   },
-  deleteAccount: { input: z.object({}), output: z.object({}), timeoutMs: 60_000 },
+  /** `userId` must be the user of the ID token, so a late call cannot delete the next user. */
+  deleteAccount: {
+    input: z.object({ userId: z.string() }),
+    output: z.object({}),
+    timeoutMs: 60_000,
+  },
 };

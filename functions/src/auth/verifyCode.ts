@@ -30,8 +30,8 @@ function createUserRecord(email: string, disclaimerAcceptedAt: string, now: Date
 function findOrCreateUser(firestore: Firestore, newUser: UserRecord): Promise<UserRecord> {
   const query = getRootCollection(firestore, 'users').where('email', '==', newUser.email).limit(1);
   return firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(query);
-    if (!snapshot.empty) return userRecordSchema.parse(snapshot.docs[0].data());
+    const [snapshot] = (await transaction.get(query)).docs;
+    if (snapshot) return userRecordSchema.parse(snapshot.data());
     transaction.create(getUserReference(firestore, newUser.id), newUser);
     return newUser;
   });

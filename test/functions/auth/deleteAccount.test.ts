@@ -47,8 +47,8 @@ async function findUserDocuments(userId: string) {
     .map(([path]) => path);
 }
 
-function deleteAccount(userId: string | null) {
-  return server.call(userId, 'deleteAccount', {});
+function deleteAccount(userId: string) {
+  return server.call(userId, 'deleteAccount', { userId });
 }
 
 async function interruptDeletion(userId: string) {
@@ -95,18 +95,26 @@ it('revokes the user’s links', async () => {
   });
 });
 
-it('changes nothing of another user, even when the input names that user', async () => {
-  const { userId: otherUserId } = await createPopulatedAccount();
+it('changes nothing of another user', async () => {
+  await createPopulatedAccount();
   const documents = await readAllDocuments(server.firestore);
   const user = await server.seedUser();
 
-  await server.call(user.id, 'deleteAccount', { userId: otherUserId } as never);
+  await deleteAccount(user.id);
 
   expect(await readAllDocuments(server.firestore)).toEqual(documents);
 });
 
-it('refuses a caller without an ID token', async () => {
-  await expect(deleteAccount(null)).rejects.toMatchObject({ code: 'unauthenticated' });
+it.each([
+  ['another user', randomUUID()],
+  ['a caller without an ID token', null],
+])('refuses %s', async (_description, callerId) => {
+  const user = await server.seedUser();
+
+  const response = server.call(callerId, 'deleteAccount', { userId: user.id });
+
+  await expect(response).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(await server.readUser(user.id)).toEqual(user);
 });
 
 it('succeeds when it is repeated after completion', async () => {
