@@ -36,6 +36,20 @@ describe('the dev model', () => {
     expect(assumptions.horizonDays).toBe(expectedDays);
   });
 
+  it('uses a stated value of the Australian dollar', async () => {
+    const { assumptions } = await analyse({ scenario: 'AUD falls to 50 US cents.' });
+
+    expect(assumptions.exchangeRates).toMatchObject([{ currency: 'USD', projectedRate: '2' }]);
+  });
+
+  it('lifts an oil producer when the oil price doubles', async () => {
+    const holdings = [buildModelHolding({ ticker: 'WDS' })];
+
+    const { projections } = await analyse({ scenario: 'The oil price doubles.', holdings });
+
+    expect(projections[0]?.direction).toBe('up');
+  });
+
   it('quotes the episode table as evidence', async () => {
     const { projections } = await analyse({
       holdings: [buildModelHolding({ ticker: 'NVDA', exchange: 'NASDAQ', currency: 'USD' })],

@@ -10,7 +10,7 @@ interface Observation {
   change: number;
 }
 
-export function roundToTenth(value: number): number {
+function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
 }
 

@@ -5,7 +5,7 @@ import {
 import type { ModelHolding, ScenarioInput } from '@/functions/src/scenarios/model/scenarioModel';
 import { describeAsset } from './assets';
 import { convertToChangePct, estimateLogReturn, estimateYieldChange } from './estimates';
-import { findTheme, type Theme } from './themes';
+import { AUD_CENTS_PATTERN, findTheme, type Theme } from './themes';
 
 const DEFAULT_HORIZON_DAYS = 90;
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -56,18 +56,30 @@ function listMarketMoves(
   ];
 }
 
+/** Returns the log return that takes AUD to a value stated in US cents, or null without one. */
+function parseStatedAudReturn({
+  scenario,
+  baseCurrency,
+  exchangeRates,
+}: ScenarioInput): number | null {
+  const centsText = AUD_CENTS_PATTERN.exec(scenario)?.[1];
+  const usdRate = exchangeRates.find(({ currency }) => currency === 'USD');
+  if (!centsText || !usdRate || baseCurrency !== 'AUD') return null;
+  return Math.log((Number(centsText) / 100) * usdRate.currentRate);
+}
+
 /** A currency that the episode table lacks keeps its value against the US dollar. */
 function projectRates(
   theme: Theme,
   horizonDays: number,
-  { baseCurrency, exchangeRates }: ScenarioInput,
+  input: ScenarioInput,
 ): Interpretation['exchangeRates'] {
   const estimateAgainstUsd = (currency: string): number =>
     estimateLogReturn(theme, `${currency.toLowerCase()}Usd`, horizonDays);
-  return exchangeRates.map(({ currency, currentRate }) => ({
+  const baseReturn = parseStatedAudReturn(input) ?? estimateAgainstUsd(input.baseCurrency);
+  return input.exchangeRates.map(({ currency, currentRate }) => ({
     currency,
-    projectedRate:
-      currentRate * Math.exp(estimateAgainstUsd(currency) - estimateAgainstUsd(baseCurrency)),
+    projectedRate: currentRate * Math.exp(estimateAgainstUsd(currency) - baseReturn),
   }));
 }
 

@@ -30,6 +30,10 @@ const GENERAL_SHOCK: Theme = {
   risk: 'No past episode closely matches this event, so the range of outcomes is wide.',
 };
 
+/** Captures a stated value of the Australian dollar, as in "AUD falls to 55 US cents". */
+export const AUD_CENTS_PATTERN =
+  /\b(?:AUD|Aussie|Australian dollar)\b.*?\b([3-9]\d) (?:US )?cents/i;
+
 /** The first theme whose pattern matches is used. */
 const THEMES: readonly (Theme & { pattern: RegExp })[] = [
   {
@@ -173,6 +177,32 @@ const THEMES: readonly (Theme & { pattern: RegExp })[] = [
     },
     reversal: 'Governments and central banks step in early with large support.',
     risk: 'In a deep downturn, holdings that usually move apart tend to fall together.',
+  },
+  {
+    title: 'Oil shock',
+    pattern: /^(?=.*\boil\b).*\b(doubl|spik|surg|soar|jump|rise|embargo|shortage)/i,
+    episodeIds: ['ukraine-invasion-2022', 'oil-inflation-surge-2007'],
+    hasSimilarEpisodes: true,
+    severity: 1.3,
+    effects: {
+      market: 'Dearer fuel raises costs for businesses and leaves households less to spend.',
+      energy: 'Its costs barely change, so a higher oil price flows almost straight into profit.',
+      bonds: 'Fears of slower growth help bonds, while fears of inflation hold them back.',
+      gold: 'Investors turn to it when dearer fuel threatens to lift inflation.',
+      crypto: 'Speculative assets are sold when household budgets tighten.',
+    },
+    reversal: 'Extra supply brings the oil price back down.',
+    risk: 'Dearer oil could force central banks to raise rates, which would deepen any falls.',
+  },
+  {
+    ...GENERAL_SHOCK,
+    title: 'Currency move',
+    pattern: AUD_CENTS_PATTERN,
+    severity: 0.03,
+    effects: {
+      market: 'The move is mainly in the exchange rate, so its own price changes little.',
+    },
+    reversal: 'The currency moves because of a wider crisis.',
   },
   {
     title: 'Market rally',
