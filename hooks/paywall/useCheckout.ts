@@ -81,10 +81,12 @@ export function useCheckout(onSubscribed: () => void): Checkout {
 
   const action = useAsyncAction(executeRequest, (error) => {
     reportError(error);
-    const isUnverified = purchases.getState().unverifiedReceipt !== null;
-    showNotice(
-      isUnverified ? PAYWALL_NOTICES.unverified : describePurchaseFailure(getErrorCode(error)),
-    );
+    if (purchases.getState().unverifiedReceipt) {
+      // This notice follows the store's state, which a background resend can change.
+      AccessibilityInfo.announceForAccessibility(PAYWALL_NOTICES.unverified.message);
+    } else {
+      showNotice(describePurchaseFailure(getErrorCode(error)));
+    }
   });
 
   function selectNotice(): PaywallNotice | null {
