@@ -48,5 +48,5 @@ export function PortfolioHeader({
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm, paddingTop: spacing.sm },
+  notices: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

@@ -47,7 +47,7 @@ export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): 
       contentContainerStyle={screenStyles.content}
       ListHeaderComponent={
         <AppText tone="secondary" style={styles.introduction}>
-          Type today’s price over each one that has moved.
+          Type over each price that has moved.
         </AppText>
       }
       renderItem={({ item, index }) => (

@@ -33,7 +33,16 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 
-// Metro compiles this package's source. Its prebuilt files hold worklets in an obsolete format.
+// Metro compiles these packages from source. Their prebuilt files lack current worklets.
+jest.mock('react-native-gesture-handler', () =>
+  jest.requireActual('react-native-gesture-handler/src'),
+);
+jest.mock('react-native-gesture-handler/jest-utils', () =>
+  jest.requireActual('react-native-gesture-handler/src/jestUtils'),
+);
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('react-native-draggable-flatlist', () =>
   jest.requireActual('react-native-draggable-flatlist/src'),
 );
