@@ -128,7 +128,7 @@ export function createRunStore(
   }
 
   function trackRun(run: ListedRun): void {
-    if (!findTrackedRun(run.id)) void saveRun(createRecordedRun(run));
+    if (findTrackedRun(run.id)?.status !== 'running') void saveRun(createRecordedRun(run));
     void client.pollRun(run.id);
   }
 

@@ -157,6 +157,6 @@ describe('Scenarios', () => {
     await screen.findByRole('button', { name: 'Portfolio, Banks' });
     await pressButton('Analyse');
 
-    expect(await screen.findByRole('button', { name: /^CBA,/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^CBA on ASX,/ })).toBeOnTheScreen();
   });
 });
