@@ -33,7 +33,12 @@ Supervisor.run(async (supervisor) => {
   const functionsBuild = await context(FUNCTIONS_BUNDLES.dev);
   await functionsBuild.rebuild();
   await functionsBuild.watch();
-  await startEmulators(supervisor, { host, ports, dataDirectory: DATA_DIRECTORY });
+  await startEmulators(supervisor, {
+    host,
+    ports,
+    dataDirectory: DATA_DIRECTORY,
+    allowsRealServices: true,
+  });
   await startMetro(supervisor, { ports, isLan, isInteractive: true });
   printInstructions(getPreviewUrl(ports), isLan);
 

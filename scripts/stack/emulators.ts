@@ -15,7 +15,12 @@ type EmulatorOptions = {
   ports: Ports;
   /** The directory that keeps the data between runs. Without it, the data is discarded. */
   dataDirectory?: string;
+  /** Lets the dev functions use the real services that the environment configures. */
+  allowsRealServices?: boolean;
 };
+
+/** An empty value selects the stand-in, so tests never reach a developer's real services. */
+const STAND_IN_ENVIRONMENT = { MODEL_BASE_URL: '', SMTP_URL: '', FX_FEED_URL: '' };
 
 /** The CLI takes addresses only from its configuration file, which must be in the project root. */
 function writeConfig({ host, ports }: EmulatorOptions): string {
@@ -65,6 +70,7 @@ export function startEmulators(supervisor: Supervisor, options: EmulatorOptions)
       stdio: ['ignore', 'pipe', 'inherit'],
       env: {
         ...process.env,
+        ...(options.allowsRealServices ? {} : STAND_IN_ENVIRONMENT),
         TMPDIR: temporaryDirectory,
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         METADATA_SERVER_DETECTION: 'none',
