@@ -79,5 +79,3 @@ export async function startFakePlayStore(getCurrentTime: () => Date) {
     }),
   };
 }
-
-export type FakePlayStore = Awaited<ReturnType<typeof startFakePlayStore>>;
