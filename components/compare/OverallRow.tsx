@@ -31,7 +31,7 @@ export function OverallRow({ columns, ...rowProps }: OverallRowProps): ReactElem
             aria-label={`Overall, ${name}: ${formatPercent(overallPct, locale)}`}
             style={[styles.cell, { width: columnWidth }]}
           >
-            <PercentText pct={overallPct} variant={isNarrow ? 'bodyStrong' : 'section'} />
+            <PercentText pct={overallPct} variant={isNarrow ? 'bodyStrong' : 'rowTitle'} />
           </View>
         ))}
       </View>

@@ -47,7 +47,7 @@ export function ProjectionCell({
   const { pctChange, confidence } = projection;
   return (
     <PressableSurface
-      aria-label={`${label}: ${formatPercent(pctChange, locale)}, confidence ${confidence}`}
+      aria-label={`${label}: ${formatPercent(pctChange, locale)}, ${confidence} confidence`}
       accessibilityHint="Opens the reasoning"
       onPress={onPress}
       style={[cellStyle, { backgroundColor: getCellTint(projection) }]}

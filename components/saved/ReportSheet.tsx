@@ -14,7 +14,7 @@ import { Chip } from '../ui/Chip';
 import { TextField } from '../ui/TextField';
 
 const REASON_LABELS: Readonly<Record<Report['reason'], string>> = {
-  offensive: 'Offensive or harmful',
+  offensive: 'Offensive',
   misleading: 'Wrong or misleading',
   advice: 'Reads like advice',
   other: 'Something else',

@@ -24,7 +24,7 @@ const DISCLOSURES = [
     title: 'They won’t see',
     icon: 'eye-off',
     tone: 'secondary',
-    lines: ['Quantities, prices or any amount of money', 'Your email, portfolio name or notes'],
+    lines: ['Quantities, prices or amounts', 'Your email, portfolio name or notes'],
   },
 ] as const;
 

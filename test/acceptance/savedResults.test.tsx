@@ -46,8 +46,8 @@ it('acceptance 8: two saved results compare by holding, with a dash for a missin
   // (−10 − 4) / 2
   expect(await screen.findByLabelText('Overall, Spike: −7.0%')).toBeOnTheScreen();
   expect(screen.getByLabelText('Overall, Cut: +5.0%')).toBeOnTheScreen();
-  expect(screen.getByLabelText('BHP on ASX, Spike: −10.0%, confidence 60')).toBeOnTheScreen();
-  expect(screen.getByLabelText('BHP on ASX, Cut: +5.0%, confidence 60')).toBeOnTheScreen();
+  expect(screen.getByLabelText('BHP on ASX, Spike: −10.0%, 60 confidence')).toBeOnTheScreen();
+  expect(screen.getByLabelText('BHP on ASX, Cut: +5.0%, 60 confidence')).toBeOnTheScreen();
   expect(screen.getByLabelText('CBA on ASX, Cut: not held')).toHaveTextContent('—');
 });
 

@@ -84,7 +84,7 @@ describe('the actions of a result', () => {
 
     await pressButton('Share');
 
-    expect(await screen.findByText('Quantities, prices or any amount of money')).toBeOnTheScreen();
+    expect(await screen.findByText('Quantities, prices or amounts')).toBeOnTheScreen();
     expect(sharing.shareLink).not.toHaveBeenCalled();
   });
 
