@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { parseImport, type ImportResult } from '@/domain/import/parseImport';
 import { decodeFile, findFileProblem } from '@/domain/import/source';
+import { createImportSummary } from './importSummary';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--decimal-mark=.|--decimal-mark=,]';
 
@@ -17,15 +18,7 @@ function formatResult(result: ImportResult): string {
       `Line ${line}: "${text}" could be ${withDecimalPoint} or ${withDecimalComma}. Pass --decimal-mark=. or --decimal-mark=, to choose.`,
     );
   }
-  const holdings = result.positions.map(({ ticker, exchange, quantity, unitPrice, currency }) => ({
-    ticker,
-    exchange,
-    quantity,
-    unitPrice,
-    currency,
-  }));
-  const skippedRows = result.skippedRows.map(({ line, reason }) => ({ line, reason }));
-  return JSON.stringify({ holdings, skippedRows }, null, 2);
+  return JSON.stringify(createImportSummary(result), null, 2);
 }
 
 function printPreview(): void {

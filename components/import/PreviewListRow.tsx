@@ -36,8 +36,6 @@ export const PreviewListRow = memo(function PreviewListRow({
   const { line, draft, problem, value } = row;
   const locale = useLocale();
   const valueText = value && formatMoney(value, baseCurrency, locale);
-  const listingText = describeListing(draft);
-  const draftText = describeDraft(row, locale);
   const statusText = problem ?? describePrevious(row, locale);
   const tone = isSelected ? 'primary' : 'secondary';
 
@@ -59,9 +57,7 @@ export const PreviewListRow = memo(function PreviewListRow({
         <SelectionIndicator isSelected={isSelected} />
       </PressableSurface>
       <PressableSurface
-        aria-label={[`Edit ${draft.ticker}`, listingText, draftText, valueText, statusText]
-          .filter(Boolean)
-          .join(', ')}
+        accessibilityHint="Edits this row"
         onPress={() => onEdit(row)}
         style={styles.details}
       >
@@ -76,10 +72,10 @@ export const PreviewListRow = memo(function PreviewListRow({
           </View>
           <View style={styles.line}>
             <AppText variant="caption" tone="secondary">
-              {draftText}
+              {describeDraft(row, locale)}
             </AppText>
             <AppText variant="caption" tone="secondary">
-              {listingText}
+              {describeListing(draft)}
             </AppText>
           </View>
           {statusText && (

@@ -94,12 +94,15 @@ export function PreviewStep({
             <SectionHeader
               title="Holdings"
               action={
-                <Button
-                  variant="text"
-                  size="compact"
-                  label="Change columns"
-                  onPress={onChangeColumns}
-                />
+                // Reading the file again would discard the corrections.
+                !preview.hasCorrections && (
+                  <Button
+                    variant="text"
+                    size="compact"
+                    label="Change columns"
+                    onPress={onChangeColumns}
+                  />
+                )
               }
             />
           </View>

@@ -12,6 +12,7 @@ interface ImportPreviewState {
   rows: PreviewRow[];
   questions: Question[];
   selection: Selection;
+  hasCorrections: boolean;
   isRowSelected: (row: PreviewRow) => boolean;
   selectRow: (line: number, isSelected: boolean) => void;
   correctRow: (line: number, draft: HoldingDraft) => void;
@@ -47,6 +48,7 @@ export function useImportPreview({
     rows,
     questions,
     selection: summariseSelection(rows, isRowSelected, holdingCount),
+    hasCorrections: Object.keys(corrections).length > 0,
     isRowSelected,
     selectRow,
     correctRow: (line, draft) => setCorrections({ ...corrections, [line]: draft }),

@@ -34,7 +34,10 @@ export function mapHeadedColumns(header: readonly string[], rows: readonly Row[]
 
   // A column headed `Type` can hold the type of the account, or of a trade.
   const types = listColumnCells(rows, columns.assetType);
-  if (types.every((type) => /^(cash|margin|long|short|buy|sell)$/i.test(type))) {
+  if (
+    types.some((type) => /^(buy|sell)$/i.test(type)) ||
+    types.every((type) => /^(cash|margin|financing|long|short)\W*$/i.test(type))
+  ) {
     columns.side ??= columns.assetType;
     delete columns.assetType;
   }

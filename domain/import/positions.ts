@@ -7,7 +7,7 @@ import { isNumberCell, parseNumberCell, type DecimalMark } from './numbers';
 import { findAmountCurrency, resolvePrice, type Amount, type Price } from './price';
 import { getCell, type Row } from './rows';
 import type { Table } from './table';
-import { isTickerCell, padTicker, parseListing, type Listing } from './tickers';
+import { isProbableTicker, isTickerCell, padTicker, parseListing, type Listing } from './tickers';
 
 /** A holding as the file states it. Null means that the file does not say. */
 export interface Position extends Price {
@@ -36,12 +36,14 @@ export interface SkippedRow {
 type CellReader = (field: ColumnField) => string;
 
 const TOTAL_LABEL = /\b(sub)?totals?\b|^(summe|gesamt|totaal)/i;
-const SECTION_TITLE = /^(chess|stocks?|etfs?|funds?|bonds?|cash|other|notes?|\S{6,})$/i;
+/** The end of a typed line that could not be split, such as `Rio Tinto 10 120`. */
+const TRAILING_NUMBER_PAIR = /\d[,;]?\s\W?\d[\d.,]*$/;
 const CASH_TICKER = /(^|[^a-z])cash|^pending |\*\*$|^(USD|AUD|EUR|GBP|CAD|NZD|HKD|CHF|JPY)$/i;
 const CASH_TEXT = /\b(cash|money market|forex|currency)\b/i;
 const OPTION_TICKER = /\d{6} ?[CP]\d|\d ?(CALL|PUT)$|\d [CP]$/i;
 const UNSUPPORTED_TYPE = /\b(opt(ion)?|fut(ure)?|bond|bill|warrant|cfd)s?\b|fixed income/i;
 const FUND_TEXT = /\b(etfs?|etp|ucits|funds?|ishares|vanguard|spdr|betashares)\b/i;
+const CASH_SIDE = /^(?!.*reinvest).*(dividend|interest|deposit|withdraw|fee|tax)/i;
 const SALE_SIDE = /\b(sell|sold|sale|short)\b/i;
 
 /** Titles, totals and footers are not positions, so they are dropped without a notice. */
@@ -51,15 +53,14 @@ function isPositionRow(row: Row, readCell: CellReader): boolean {
   if (!tickerCell && !readCell('price') && row.cells.some((cell) => TOTAL_LABEL.test(cell))) {
     return false;
   }
-  const otherCells = row.cells.filter((cell) => cell && cell !== tickerCell);
-  if (/\d/.test(readCell('quantity'))) return true;
-  if (otherCells.some(isNumberCell)) return true;
-  const isTitle = otherCells.length === 0 && SECTION_TITLE.test(parseListing(tickerCell).ticker);
-  return !isTitle && isTickerCell(tickerCell);
+  const otherCells = row.cells.filter((cell) => cell !== tickerCell);
+  const hasNumber = /\d/.test(readCell('quantity')) || otherCells.some(isNumberCell);
+  return hasNumber || isProbableTicker(tickerCell) || TRAILING_NUMBER_PAIR.test(tickerCell);
 }
 
 /** CASH is also a ticker, and funds have "cash" in their names, so the price must agree. */
 function isCash(readCell: CellReader, quantity: string | null, { unitPrice }: Price): boolean {
+  if (CASH_SIDE.test(readCell('side'))) return true;
   if (FUND_TEXT.test(readCell('assetType')) && unitPrice !== '1') return false;
   if (CASH_TEXT.test(readCell('assetType'))) return !/crypto/i.test(readCell('assetType'));
   if (CASH_TICKER.test(readCell('ticker')) && (unitPrice ?? '1') === '1') return true;

@@ -25,10 +25,10 @@ function cleanCell(cell: string): string {
   return cell.trim().replace(/^="(.*)"$|^'/, '$1');
 }
 
-/** Splits a line without delimiters: `BHP.AX 10 @ 45`, its header, or columns aligned by spaces. */
+/** Splits an undelimited line: `BHP.AX 10 @ 45`, `BRK B 3 498`, a header, or padded columns. */
 function splitAtSpaces(text: string): string[] {
   if (/[\t\n;|]|, /.test(text)) return [text];
-  const words = text.split(/\s+(?:[@x×]\s+)?/);
+  const words = text.replace(/^([a-z]+) ([a-z]) (?=\d)/i, '$1.$2 ').split(/\s+(?:[@x×]\s+)?/);
   const [firstWord = '', secondWord = ''] = words;
   if (isNumberCell(secondWord) && isTickerCell(firstWord)) return words;
   if (/\s\s/.test(text)) return text.split(/\s{2,}/);
@@ -37,7 +37,10 @@ function splitAtSpaces(text: string): string[] {
 
 export function splitRows(text: string, delimiter: string): SplitText {
   // Papa Parse recognises an opening quotation mark only as the first character of a cell.
-  const cleanText = text.replace(/\r\n?/g, '\n').replace(/(^|[\n\t;,|]) +"/g, '$1"');
+  const cleanText = text
+    .normalize('NFKC')
+    .replace(/\r\n?/g, '\n')
+    .replace(/(^|[\n\t;,|]) +"/g, '$1"');
   const { data, errors } = Papa.parse<string[]>(cleanText, { delimiter, newline: '\n' });
   let nextLine = 1;
   const rows = data.map((rawCells): Row => {

@@ -3,7 +3,7 @@ import { isKnownHeading, isUnusedHeading, mapHeadings, type Columns } from './he
 import { flattenStatement } from './interactiveBrokers';
 import { isNumberCell } from './numbers';
 import { getCell, splitRows, type Row, type SplitText } from './rows';
-import { isTickerCell } from './tickers';
+import { isProbableTicker, isTickerCell } from './tickers';
 
 export interface Table extends SplitText, ColumnMapping {
   /** Empty when the table has no header row. */
@@ -22,10 +22,11 @@ function isHoldingsHeader(row: Row): boolean {
   return ticker !== undefined && quantity !== undefined;
 }
 
-/** Recognises any table's header: by two familiar headings, or by words in place of the numbers. */
-function isHeader(row: Row, { quantity, price }: Columns): boolean {
+/** Recognises any table's header: by familiar headings, or by words in place of the numbers. */
+function isHeader(row: Row, { ticker, quantity, price }: Columns): boolean {
   if (!isTextRow(row)) return false;
   const headings = row.cells.filter((cell) => isKnownHeading(cell) || isUnusedHeading(cell));
+  if (isProbableTicker(getCell(row, ticker))) return headings.length >= 3;
   const isWord = (index: number | undefined): boolean => /^[a-z]{3}\D*$/i.test(getCell(row, index));
   return headings.length >= 2 || (isWord(quantity) && isWord(price));
 }
@@ -37,11 +38,13 @@ function getHeaderKey({ cells }: Row): string {
 /** Selects the rows under `header` and its repetitions. A different header ends a section. */
 function selectBodyRows(rows: readonly Row[], header: Row): Row[] {
   const columns = mapHeadings(header.cells);
+  const headerKey = getHeaderKey(header);
   const bodyRows: Row[] = [];
   let isInSection = false;
   for (const row of rows) {
-    if (row === header) isInSection = true;
-    else if (isHeader(row, columns)) isInSection = getHeaderKey(row) === getHeaderKey(header);
+    if (getHeaderKey(row) === headerKey) isInSection = true;
+    // A header can have a second line, with the units.
+    else if (isHeader(row, columns)) isInSection &&= row.line === header.line + 1;
     else if (isInSection) bodyRows.push(row);
   }
   return bodyRows;

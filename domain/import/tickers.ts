@@ -1,5 +1,6 @@
 import { holdingSchema } from '../holding';
 import { findKnownExchange, getQuoteCurrency } from './exchanges';
+import { isKnownHeading } from './headings';
 
 export interface Listing {
   ticker: string;
@@ -9,6 +10,8 @@ export interface Listing {
 }
 
 const CRYPTO_PAIR = /^([A-Z0-9]{2,})[-/](USD|AUD|EUR|GBP|CAD|JPY)$/;
+
+const TITLE_WORD = /^(chess|stocks?|etfs?|funds?|bonds?|cash|other|notes?|date|\S{6,})$/i;
 
 /** Share classes use a dot: `BRK/B`, `BRK B` and `BRK-B` are `BRK.B`. */
 function createListing(symbol: string, exchange: string | null): Listing {
@@ -34,6 +37,11 @@ export function parseListing(cell: string): Listing {
 
 export function isTickerCell(cell: string): boolean {
   return holdingSchema.shape.ticker.safeParse(parseListing(cell).ticker).success;
+}
+
+/** Tells a ticker from a one-word title or heading, for a row that has no numbers to go by. */
+export function isProbableTicker(cell: string): boolean {
+  return isTickerCell(cell) && !TITLE_WORD.test(parseListing(cell).ticker) && !isKnownHeading(cell);
 }
 
 /** HKEX codes have four digits. */
