@@ -4,6 +4,9 @@ import { isUnusedHeading, mapHeadings, type Columns } from './headings';
 import { isNumberCell } from './numbers';
 import { getCell, type Row } from './rows';
 
+/** Bounds the search by content, which reads every row once for each column. */
+const MAX_COLUMN_COUNT = 100;
+
 export interface ColumnMapping {
   columns: Columns;
   /** False when `columns` is only a proposal, which the user must confirm. */
@@ -18,7 +21,10 @@ export function listColumnCells(rows: readonly Row[], index: number | undefined)
 /** Returns the indexes of the columns in which most cells satisfy `predicate`. */
 function findColumns(rows: readonly Row[], predicate: (cell: string) => unknown): number[] {
   const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
-  return Array.from({ length: columnCount }, (_, index) => index).filter((index) => {
+  return Array.from(
+    { length: Math.min(columnCount, MAX_COLUMN_COUNT) },
+    (_, index) => index,
+  ).filter((index) => {
     const cells = listColumnCells(rows, index);
     return cells.filter(predicate).length > cells.length / 2;
   });

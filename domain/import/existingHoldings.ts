@@ -32,11 +32,22 @@ function inferCurrency({ unitPrice, isPriceDerived }: Position, holding: Holding
   return priceRatio.lt(0.1) ? 'GBP' : holding.currency;
 }
 
-/** Takes what the file does not say from the holding that the position updates. */
-export function completeFromHoldings(position: Position, holdings: readonly Holding[]): Position {
-  if (position.exchange !== null && position.currency !== null) return position;
-  const holding = findMatchingHolding(position, holdings);
-  if (!holding) return position;
-  const currency = position.currency ?? inferCurrency(position, holding);
-  return { ...position, exchange: holding.exchange, currency };
+/** Is equal for every spelling of a ticker, and cheaper to compute than the listing's key. */
+function getTickerStem({ ticker }: { ticker: string }): string {
+  return ticker.replace(/^0+|[.-]/g, '');
+}
+
+/** Takes what the file does not say from the holding that each position updates. */
+export function completeFromHoldings(
+  positions: readonly Position[],
+  holdings: readonly Holding[],
+): Position[] {
+  const heldStems = new Set(holdings.map(getTickerStem));
+  return positions.map((position) => {
+    const holding =
+      heldStems.has(getTickerStem(position)) && findMatchingHolding(position, holdings);
+    if (!holding) return position;
+    const currency = position.currency ?? inferCurrency(position, holding);
+    return { ...position, exchange: holding.exchange, currency };
+  });
 }

@@ -97,10 +97,11 @@ export function parseImport(text: string, options: ImportOptions = {}): ImportRe
   }
 
   const table = { ...foundTable, columns: options.columns ?? foundTable.columns };
+  const ambiguousNumber = findAmbiguousNumber(table);
   const decimalMark =
-    options.decimalMark ?? inferDecimalMark(table.rows.flatMap(({ cells }) => cells));
-  const ambiguousNumber = decimalMark ? null : findAmbiguousNumber(table);
-  if (ambiguousNumber) return { status: 'needs_decimal_mark', ambiguousNumber };
+    ambiguousNumber &&
+    (options.decimalMark ?? inferDecimalMark(table.rows.flatMap(({ cells }) => cells)));
+  if (ambiguousNumber && !decimalMark) return { status: 'needs_decimal_mark', ambiguousNumber };
 
   const content = readPositions(table, decimalMark ?? '.');
   if (content.positions.length === 0 && content.skippedRows.length === 0) {

@@ -56,9 +56,7 @@ export function createPreview(input: PreviewInput): { rows: PreviewRow[]; questi
   const { parsedImport, portfolio, fxRates, answers, corrections } = input;
   const { holdings, baseCurrency } = portfolio;
   const accountCurrency = parsedImport.currencyHint ?? baseCurrency;
-  const positions = parsedImport.positions.map((position) =>
-    completeFromHoldings(position, holdings),
-  );
+  const positions = completeFromHoldings(parsedImport.positions, holdings);
   const holdingsByKey = new Map(holdings.map((holding) => [getListingKey(holding), holding]));
   const linesByKey = new Map<string, number>();
 
