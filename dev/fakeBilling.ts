@@ -1,4 +1,4 @@
-import { receiptSchema, type Receipt, type StorePlan } from '@/domain/billing';
+import { receiptSchema, type Receipt, type StorePlan } from '@/domain/account/billing';
 import { AppError } from '@/domain/errors';
 import { addMilliseconds, DAY_MS } from '@/domain/time';
 import type { Billing, PurchaseOutcome } from '@/lib/billing';

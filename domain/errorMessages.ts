@@ -1,5 +1,5 @@
 import type { ErrorCode } from './errors';
-import { MAX_HOLDING_COUNT } from './portfolio';
+import { MAX_HOLDING_COUNT } from './portfolio/portfolio';
 
 /** The text that users see for each error. */
 export const ERROR_MESSAGES: Readonly<Record<ErrorCode, string>> = {

@@ -1,6 +1,6 @@
 import { Decimal, type DecimalString } from './decimal';
 
-export const MINUS_SIGN = '−';
+const MINUS_SIGN = '−';
 
 interface Separators {
   decimal: '.' | ',';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getEffectivePlan, type Account, type Plan } from '@/domain/account';
-import { getQuota, type Quota } from '@/domain/quota';
+import { getEffectivePlan, type Account, type Plan } from '@/domain/account/account';
+import { getQuota, type Quota } from '@/domain/account/quota';
 import { useUserStores } from './useUserStores';
 
 export interface AccountSummary {

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useUserStores } from './useUserStores';
 
 /** Returns the server's portfolios with the pending edits applied, in display order. */

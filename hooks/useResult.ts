@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import type { ScenarioResult } from '@/domain/result';
+import type { ScenarioResult } from '@/domain/result/result';
 import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 import { useUserStores } from './useUserStores';
 

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
-import type { ScenarioResult } from '@/domain/result';
-import { createResultView, type ResultView } from '@/domain/resultView';
+import type { ScenarioResult } from '@/domain/result/result';
+import { createResultView, type ResultView } from '@/domain/result/resultView';
 import { useIsOnline } from './useIsOnline';
 import { useResult, type ResultState } from './useResult';
 

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
-import { NOTHING_TO_RESTORE_MESSAGE, RESTORED_MESSAGE } from '@/domain/paywallText';
+import { NOTHING_TO_RESTORE_MESSAGE, RESTORED_MESSAGE } from '@/domain/account/paywallText';
 import { showToast } from '@/lib/toast';
 import { useAsyncAction } from './useAsyncAction';
 import { useErrorToast } from './useErrorToast';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import type { ErrorCode } from '@/domain/errors';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import type { RejectedEdit } from '@/domain/sync/queue';
 import type { SyncData } from '@/stores/sync/syncState';
 import { useUserStores } from './useUserStores';

@@ -1,4 +1,4 @@
-import type { Receipt, StorePlan } from '@/domain/billing';
+import type { Receipt, StorePlan } from '@/domain/account/billing';
 import { AppError } from '@/domain/errors';
 
 export type PurchaseOutcome =

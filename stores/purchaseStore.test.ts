@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import type { Receipt } from '@/domain/billing';
+import type { Receipt } from '@/domain/account/billing';
 import { AppError } from '@/domain/errors';
 import { unavailableBilling } from '@/lib/billing';
 import { buildUser } from '@/test/builders';

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import type { Receipt } from '@/domain/billing';
+import type { Receipt } from '@/domain/account/billing';
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
 import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import { subscribeToRefreshTriggers } from './refreshTriggers';

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { UserRecord } from '@/domain/account';
+import type { UserRecord } from '@/domain/account/account';
 import type { FxRates } from '@/domain/fx';
-import type { Holding } from '@/domain/holding';
+import type { Holding } from '@/domain/portfolio/holding';
 import { getDirection } from '@/domain/percent';
-import type { Portfolio } from '@/domain/portfolio';
-import { getNextQuotaResetAt } from '@/domain/quota';
-import type { Assumptions, Projection, ScenarioResult } from '@/domain/result';
-import type { Run } from '@/domain/run';
-import { calculateProjection } from '@/domain/projection';
-import { createResultSummary, type SavedResult } from '@/domain/savedResult';
-import { PRESETS } from '@/domain/scenario';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { getNextQuotaResetAt } from '@/domain/account/quota';
+import type { Assumptions, Projection, ScenarioResult } from '@/domain/result/result';
+import type { Run } from '@/domain/scenario/run';
+import { calculateProjection } from '@/domain/result/projection';
+import { createResultSummary, type SavedResult } from '@/domain/result/savedResult';
+import { PRESETS } from '@/domain/scenario/scenario';
 
 export const TEST_TIMESTAMP = '2027-01-10T09:00:00.000Z';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { Holding } from '@/domain/holding';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import type { Holding } from '@/domain/portfolio/holding';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import type { Mutation } from '@/domain/sync/mutation';
 import { TEST_TIMESTAMP } from './builders';
 

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { PRESETS } from '@/domain/scenario';
+import { PRESETS } from '@/domain/scenario/scenario';
 import type { HoldingOutput, Interpretation } from '@/functions/src/scenarios/model/outputSchemas';
 import type {
   BatchInput,

@@ -1,6 +1,6 @@
-import type { Holding } from '@/domain/holding';
-import type { Projection, ScenarioResult } from '@/domain/result';
-import { createResultView } from '@/domain/resultView';
+import type { Holding } from '@/domain/portfolio/holding';
+import type { Projection, ScenarioResult } from '@/domain/result/result';
+import { createResultView } from '@/domain/result/resultView';
 import { buildHolding, buildPortfolio, buildProjection, buildResult } from './builders';
 
 /** One unit of a holding, worth `unitPrice` Australian dollars, with its projection. */

@@ -1,4 +1,4 @@
-import type { Run } from '@/domain/run';
+import type { Run } from '@/domain/scenario/run';
 import { buildResult, buildSucceededRun } from './builders';
 
 /** Builds a run without a result, by default one that the model has not yet interpreted. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createDevModel } from '@/dev/functions/model/devModel';
 import { fakeFxFeed } from '@/dev/functions/fakeFxFeed';
-import type { AssetType, Holding } from '@/domain/holding';
-import type { Portfolio } from '@/domain/portfolio';
-import { PRESETS, type PresetKey } from '@/domain/scenario';
+import type { AssetType, Holding } from '@/domain/portfolio/holding';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { PRESETS, type PresetKey } from '@/domain/scenario/scenario';
 import { buildHolding, buildPortfolio } from './builders';
 import { createTestServer } from './functions/harness';
 import { seedPortfolio } from './seed';

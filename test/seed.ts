@@ -1,8 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { userRecordSchema } from '@/domain/account';
-import type { Portfolio } from '@/domain/portfolio';
-import type { ScenarioResult } from '@/domain/result';
-import type { Run } from '@/domain/run';
+import { userRecordSchema } from '@/domain/account/account';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import type { ScenarioResult } from '@/domain/result/result';
+import type { Run } from '@/domain/scenario/run';
 import { getUserCollection, getUserReference } from '@/functions/src/collections';
 import { buildSavedResult, buildSucceededRun } from './builders';
 

@@ -8,7 +8,7 @@ import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/comparison';
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/result/comparison';
 import { useComparison } from '@/hooks/saved/useComparison';
 import { useIsOnline } from '@/hooks/useIsOnline';
 

@@ -11,7 +11,7 @@ import { screenStyles } from '@/components/ui/screenStyles';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import { getShareUrl } from '@/domain/shareLink';
+import { getShareUrl } from '@/domain/result/shareLink';
 import { formatDate } from '@/domain/textFormat';
 import { useShareLinks } from '@/hooks/saved/useShareLinks';
 import { useErrorToast } from '@/hooks/useErrorToast';

@@ -8,7 +8,7 @@ import { PlanSkeleton } from '@/components/paywall/PlanSkeleton';
 import { PlansUnavailable } from '@/components/paywall/PlansUnavailable';
 import { ProStatus } from '@/components/paywall/ProStatus';
 import type { ButtonProps } from '@/components/ui/Button';
-import { describePaywallReason } from '@/domain/paywallText';
+import { describePaywallReason } from '@/domain/account/paywallText';
 import { useCheckout } from '@/hooks/paywall/useCheckout';
 import { useStorePlans } from '@/hooks/paywall/useStorePlans';
 import { useAccount } from '@/hooks/useAccount';

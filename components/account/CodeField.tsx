@@ -5,7 +5,7 @@ import { FieldFrame } from '@/components/ui/FieldFrame';
 import { fieldStyles } from '@/components/ui/fieldStyles';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import { CODE_LENGTH } from '@/domain/signIn';
+import { CODE_LENGTH } from '@/domain/account/signIn';
 
 const LABEL = 'Sign-in code';
 const CELL_INDEXES = Array.from({ length: CODE_LENGTH }, (_, index) => index);

@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { spacing } from '@/constants/layout';
-import { PLAN_LIMITS, type Plan } from '@/domain/account';
-import type { Quota } from '@/domain/quota';
+import { PLAN_LIMITS, type Plan } from '@/domain/account/account';
+import type { Quota } from '@/domain/account/quota';
 import { formatDateTime } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
 

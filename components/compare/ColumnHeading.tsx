@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/layout';
-import type { Comparison, ComparisonColumn } from '@/domain/comparison';
+import type { Comparison, ComparisonColumn } from '@/domain/result/comparison';
 import { formatDate, formatDuration } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
 import { AppText } from '../ui/AppText';

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import type { Comparison } from '@/domain/comparison';
+import type { Comparison } from '@/domain/result/comparison';
 import { AppText } from '../ui/AppText';
 import { ColumnHeading } from './ColumnHeading';
 import { HoldingRow, type HoldingRowProps } from './HoldingRow';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import type { ComparisonColumn, ComparisonRow } from '@/domain/comparison';
-import type { Projection } from '@/domain/result';
+import type { ComparisonColumn, ComparisonRow } from '@/domain/result/comparison';
+import type { Projection } from '@/domain/result/result';
 import { AppText } from '../ui/AppText';
 import { ProjectionCell } from './ProjectionCell';
 import { TableRow, type TableRowProps } from './TableRow';

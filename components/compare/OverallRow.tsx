@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import type { ComparisonColumn } from '@/domain/comparison';
+import type { ComparisonColumn } from '@/domain/result/comparison';
 import { formatPercent } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
 import { AppText } from '../ui/AppText';

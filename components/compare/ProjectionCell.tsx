@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { directionTones, getTint } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/layout';
 import { formatPercent } from '@/domain/percent';
-import type { Projection } from '@/domain/result';
+import type { Projection } from '@/domain/result/result';
 import { useLocale } from '@/hooks/useLocale';
 import { AppText } from '../ui/AppText';
 import { PercentText } from '../ui/PercentText';

@@ -9,17 +9,17 @@ import { screenStyles } from '@/components/ui/screenStyles';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { directionTones } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import { createBreakdownRows } from '@/domain/episodeBreakdown';
-import type { Episode } from '@/domain/episodes';
-import { calculateHistoricalReturn } from '@/domain/history';
+import { createBreakdownRows } from '@/domain/history/episodeBreakdown';
+import type { Episode } from '@/domain/history/episodes';
+import { calculateHistoricalReturn } from '@/domain/history/history';
 import {
   describeCoverage,
   describeHistoryMethod,
   formatEpisodePeriod,
   NO_TOTAL_LABEL,
-} from '@/domain/historyText';
+} from '@/domain/history/historyText';
 import { formatPercent, getDirection } from '@/domain/percent';
-import type { ResultView } from '@/domain/resultView';
+import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 
 export type EpisodeBreakdownProps = { view: ResultView; episode: Episode };

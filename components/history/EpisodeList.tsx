@@ -7,9 +7,9 @@ import { GroupedRow } from '@/components/ui/GroupedRow';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/layout';
-import { rankHistoricalReturns } from '@/domain/history';
-import { createReturnRows, describeHistoryMethod } from '@/domain/historyText';
-import type { ResultView } from '@/domain/resultView';
+import { rankHistoricalReturns } from '@/domain/history/history';
+import { createReturnRows, describeHistoryMethod } from '@/domain/history/historyText';
+import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 import { ReturnBar } from './ReturnBar';
 

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { GroupedList } from '@/components/ui/GroupedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/layout';
-import { EPISODES } from '@/domain/episodes';
-import { createHistoryComparison } from '@/domain/historyText';
-import type { ResultView } from '@/domain/resultView';
+import { EPISODES } from '@/domain/history/episodes';
+import { createHistoryComparison } from '@/domain/history/historyText';
+import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 import { ReturnBar } from './ReturnBar';
 

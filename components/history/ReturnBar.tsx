@@ -7,7 +7,7 @@ import { PercentText } from '@/components/ui/PercentText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { colors, type Tone } from '@/constants/colors';
 import { iconSizes, spacing } from '@/constants/layout';
-import { NO_TOTAL_LABEL, type ReturnRow } from '@/domain/historyText';
+import { NO_TOTAL_LABEL, type ReturnRow } from '@/domain/history/historyText';
 import { formatPercent } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
 

@@ -7,7 +7,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { SelectionIndicator } from '@/components/ui/SelectionIndicator';
 import { colors } from '@/constants/colors';
 import { iconSizes, spacing } from '@/constants/layout';
-import { describeListing } from '@/domain/holdingText';
+import { describeListing } from '@/domain/portfolio/holdingText';
 import type { PreviewRow } from '@/domain/import/preview';
 import { describeDraft, describePrevious } from '@/domain/import/previewText';
 import { formatMoney } from '@/domain/money';

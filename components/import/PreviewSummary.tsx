@@ -4,14 +4,14 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { HeroFigure } from '@/components/ui/HeroFigure';
 import { spacing } from '@/constants/layout';
-import { MAX_QUANTITY_DECIMAL_PLACES } from '@/domain/holding';
+import { MAX_QUANTITY_DECIMAL_PLACES } from '@/domain/portfolio/holding';
 import type { ParsedImport } from '@/domain/import/parseImport';
 import type { PreviewRow } from '@/domain/import/preview';
 import { describeCapacity, describeCounts, describeTickers } from '@/domain/import/previewText';
 import type { Selection } from '@/domain/import/selection';
 import { isIsin } from '@/domain/import/tickers';
 import { formatMoney } from '@/domain/money';
-import { MAX_HOLDING_COUNT } from '@/domain/portfolio';
+import { MAX_HOLDING_COUNT } from '@/domain/portfolio/portfolio';
 import { useLocale } from '@/hooks/useLocale';
 
 export type PreviewSummaryProps = {

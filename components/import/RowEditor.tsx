@@ -3,7 +3,7 @@ import { HoldingFields } from '@/components/portfolio/HoldingFields';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import type { HoldingForm } from '@/domain/holdingForm';
+import type { HoldingForm } from '@/domain/portfolio/holdingForm';
 import { createDraftForm, parseDraftForm } from '@/domain/import/draftForm';
 import type { HoldingDraft, PreviewRow } from '@/domain/import/preview';
 import { useLocale } from '@/hooks/useLocale';

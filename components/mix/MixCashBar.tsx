@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/layout';
-import { hasCash, isWeightChanged, type Mix } from '@/domain/mix';
+import { hasCash, isWeightChanged, type Mix } from '@/domain/result/mix';
 import { formatWeight } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
 

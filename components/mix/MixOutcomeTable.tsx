@@ -5,8 +5,8 @@ import { Card } from '@/components/ui/Card';
 import { PercentText } from '@/components/ui/PercentText';
 import { spacing } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
-import { NO_TOTAL_LABEL } from '@/domain/historyText';
-import type { MixOutcome } from '@/domain/mixOutcome';
+import { NO_TOTAL_LABEL } from '@/domain/history/historyText';
+import type { MixOutcome } from '@/domain/result/mixOutcome';
 import { formatPercent } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
 

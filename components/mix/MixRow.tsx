@@ -5,7 +5,7 @@ import { GroupedRow } from '@/components/ui/GroupedRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { PercentText } from '@/components/ui/PercentText';
 import { spacing } from '@/constants/layout';
-import { getSteppedWeight, isWeightChanged, type MixHolding } from '@/domain/mix';
+import { getSteppedWeight, isWeightChanged, type MixHolding } from '@/domain/result/mix';
 import { formatWeight } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
 import { playSelectionHaptic } from '@/lib/haptics';

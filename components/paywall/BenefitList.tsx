@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { spacing } from '@/constants/layout';
-import { PLAN_LIMITS } from '@/domain/account';
+import { PLAN_LIMITS } from '@/domain/account/account';
 
 const BENEFITS = [
   {

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/layout';
-import type { PaywallNotice } from '@/domain/paywallText';
+import type { PaywallNotice } from '@/domain/account/paywallText';
 
 export type PaywallFooterProps = {
   notice: PaywallNotice | null;

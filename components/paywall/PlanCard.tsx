@@ -6,7 +6,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { SelectionIndicator } from '@/components/ui/SelectionIndicator';
 import { colors, getTint } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import { calculateMonthlyPrice, type StorePlan } from '@/domain/billing';
+import { calculateMonthlyPrice, type StorePlan } from '@/domain/account/billing';
 import { formatMoney } from '@/domain/money';
 import { useLocale } from '@/hooks/useLocale';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/layout';
-import { calculateSavingPct, type StorePlan } from '@/domain/billing';
+import { calculateSavingPct, type StorePlan } from '@/domain/account/billing';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { PlanCard } from './PlanCard';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { assetTypeTones, colors, toneColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import type { AllocationShare } from '@/domain/allocation';
+import type { AllocationShare } from '@/domain/portfolio/allocation';
 
 const BAR_HEIGHT = 8;
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { assetTypeTones, toneColors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import type { AllocationShare } from '@/domain/allocation';
-import { ASSET_TYPE_LABELS } from '@/domain/holding';
+import type { AllocationShare } from '@/domain/portfolio/allocation';
+import { ASSET_TYPE_LABELS } from '@/domain/portfolio/holding';
 import { formatWeight } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
 

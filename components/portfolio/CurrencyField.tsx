@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { SelectField } from '@/components/ui/SelectField';
-import { describeCurrency } from '@/domain/currencyOptions';
+import { describeCurrency } from '@/domain/portfolio/currencyOptions';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { CurrencySearch } from './CurrencySearch';
 

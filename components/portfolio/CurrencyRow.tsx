@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { SelectionIndicator } from '@/components/ui/SelectionIndicator';
-import { describeCurrency, getCurrencyName } from '@/domain/currencyOptions';
+import { describeCurrency, getCurrencyName } from '@/domain/portfolio/currencyOptions';
 
 export type CurrencyRowProps = {
   currency: string;

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
-import { searchCurrencies } from '@/domain/currencyOptions';
+import { searchCurrencies } from '@/domain/portfolio/currencyOptions';
 import { CurrencyRow } from './CurrencyRow';
 
 export type CurrencySearchProps = {

@@ -8,7 +8,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { colors } from '@/constants/colors';
 import { sizes, spacing } from '@/constants/layout';
 import { typography } from '@/constants/typography';
-import type { ExchangeChoice } from '@/domain/holdingForm';
+import type { ExchangeChoice } from '@/domain/portfolio/holdingForm';
 import { ExchangePicker } from './ExchangePicker';
 
 export type ExchangeFieldProps = {

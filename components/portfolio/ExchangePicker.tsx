@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { colors } from '@/constants/colors';
 import { typography } from '@/constants/typography';
-import { LISTED_EXCHANGES } from '@/domain/holding';
-import type { ExchangeChoice } from '@/domain/holdingForm';
+import { LISTED_EXCHANGES } from '@/domain/portfolio/holding';
+import type { ExchangeChoice } from '@/domain/portfolio/holdingForm';
 
 const EXCHANGE_CHOICES: readonly ExchangeChoice[] = [...LISTED_EXCHANGES, 'Other'];
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TextLink } from '@/components/ui/TextLink';
-import { listRequiredRates } from '@/domain/fxUsage';
+import { listRequiredRates } from '@/domain/portfolio/fxUsage';
 import { formatDateTime } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
 import type { FxNoticeProps } from './FxNotice';

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import type { FxRates } from '@/domain/fx';
-import { listMissingRates, listRequiredRates, type CurrencyExposure } from '@/domain/fxUsage';
+import {
+  listMissingRates,
+  listRequiredRates,
+  type CurrencyExposure,
+} from '@/domain/portfolio/fxUsage';
 import { formatDateTime } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
 

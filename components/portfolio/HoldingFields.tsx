@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-nat
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import { spacing } from '@/constants/layout';
-import { ASSET_TYPE_LABELS, assetTypeSchema } from '@/domain/holding';
+import { ASSET_TYPE_LABELS, assetTypeSchema } from '@/domain/portfolio/holding';
 import {
   selectAssetType,
   selectExchange,
   type HoldingForm,
   type HoldingFormErrors,
   type HoldingFormField,
-} from '@/domain/holdingForm';
+} from '@/domain/portfolio/holdingForm';
 import { CurrencyField } from './CurrencyField';
 import { ExchangeField } from './ExchangeField';
 

@@ -3,7 +3,7 @@ import { DeviceEventEmitter, FlatList, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { formatHoldingFigures } from '@/domain/holdingFigures';
+import { formatHoldingFigures } from '@/domain/portfolio/holdingFigures';
 import { buildHoldings } from '@/test/builders';
 import { HoldingList } from './HoldingList';
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { SCREEN_GUTTER, sizes, spacing } from '@/constants/layout';
-import type { HoldingFigures } from '@/domain/holdingFigures';
+import type { HoldingFigures } from '@/domain/portfolio/holdingFigures';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { HoldingRow, type HoldingRowProps } from './HoldingRow';
 

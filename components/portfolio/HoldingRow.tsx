@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { colors } from '@/constants/colors';
 import { iconSizes, sizes, spacing } from '@/constants/layout';
-import { describeListing, describePosition } from '@/domain/holdingText';
+import { describeListing, describePosition } from '@/domain/portfolio/holdingText';
 import { useLocale } from '@/hooks/useLocale';
 import { HoldingRowContent, type HoldingRowContentProps } from './HoldingRowContent';
 import { PENDING_LABEL } from './PendingMarker';

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TickerTile } from '@/components/ui/TickerTile';
 import { spacing } from '@/constants/layout';
-import type { HoldingFigures } from '@/domain/holdingFigures';
-import { describeListing, describePosition } from '@/domain/holdingText';
+import type { HoldingFigures } from '@/domain/portfolio/holdingFigures';
+import { describeListing, describePosition } from '@/domain/portfolio/holdingText';
 import { useLocale } from '@/hooks/useLocale';
 import { PendingMarker } from './PendingMarker';
 

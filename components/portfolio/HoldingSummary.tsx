@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/ui/Card';
 import { KeyValueRow } from '@/components/ui/KeyValueRow';
 import { getMajorCurrency } from '@/domain/currency';
-import type { HoldingPreview } from '@/domain/holdingPreview';
+import type { HoldingPreview } from '@/domain/portfolio/holdingPreview';
 import { formatMoney } from '@/domain/money';
 import { formatWeight } from '@/domain/percent';
-import { formatRate } from '@/domain/resultText';
+import { formatRate } from '@/domain/result/resultText';
 import { useLocale } from '@/hooks/useLocale';
 
 const NO_FIGURE = '—';

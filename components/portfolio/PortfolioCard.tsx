@@ -7,7 +7,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { colors } from '@/constants/colors';
 import { iconSizes, radii, sizes, spacing } from '@/constants/layout';
 import type { FxRates } from '@/domain/fx';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { formatCount } from '@/domain/textFormat';
 import { PendingMarker } from './PendingMarker';
 import { PortfolioTotal } from './PortfolioTotal';

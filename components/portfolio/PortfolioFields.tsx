@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/TextField';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { CurrencyField } from './CurrencyField';
 
 type PortfolioDetails = Pick<Portfolio, 'name' | 'baseCurrency'>;

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/layout';
-import { MAX_HOLDING_COUNT } from '@/domain/portfolio';
+import { MAX_HOLDING_COUNT } from '@/domain/portfolio/portfolio';
 import { PortfolioTotal, type PortfolioTotalProps } from './PortfolioTotal';
 
 export type PortfolioHeaderProps = Omit<PortfolioTotalProps, 'size'> & {

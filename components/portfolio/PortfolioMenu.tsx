@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 
 export type PortfolioMenuProps = {
   portfolio: Portfolio;

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { toneColors } from '@/constants/colors';
 import { iconSizes, spacing } from '@/constants/layout';
-import type { Holding } from '@/domain/holding';
-import { getPriceAge } from '@/domain/priceAge';
+import type { Holding } from '@/domain/portfolio/holding';
+import { getPriceAge } from '@/domain/portfolio/priceAge';
 
 export type PriceAgeNoticeProps = {
   holdings: readonly Holding[];

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { spacing } from '@/constants/layout';
-import type { Holding } from '@/domain/holding';
+import type { Holding } from '@/domain/portfolio/holding';
 import { formatAge } from '@/domain/textFormat';
 import { PriceRow, type PriceRowProps } from './PriceRow';
 

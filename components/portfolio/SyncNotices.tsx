@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { describeEdit } from '@/domain/editText';
+import { describeEdit } from '@/domain/portfolio/editText';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import type { ErrorCode } from '@/domain/errors';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import type { RejectedEdit } from '@/domain/sync/queue';
 import { formatCount } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';

@@ -4,8 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { colors, directionTones } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import { describeAssumptions } from '@/domain/resultText';
-import type { ResultView } from '@/domain/resultView';
+import { describeAssumptions } from '@/domain/result/resultText';
+import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 
 const MIN_TILE_WIDTH = 100;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { colors, toneColors, type Tone } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import type { BarGeometry } from '@/domain/barChart';
+import type { BarGeometry } from '@/domain/result/barChart';
 
 export type BarPlotProps = {
   bars: readonly (BarGeometry & { tone: Tone })[];

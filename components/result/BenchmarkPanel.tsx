@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PercentText } from '@/components/ui/PercentText';
 import { getTint } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import { NO_FIGURE_LABEL, type BenchmarkHistory } from '@/domain/historyText';
+import { NO_FIGURE_LABEL, type BenchmarkHistory } from '@/domain/history/historyText';
 import { ReasoningSection } from './ReasoningSection';
 
 export type BenchmarkPanelProps = { history: BenchmarkHistory };

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { directionTones } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
-import type { ChartRow } from '@/domain/resultChart';
+import type { ChartRow } from '@/domain/result/resultChart';
 import { BarPlot } from './BarPlot';
 import { LabelledBar } from './LabelledBar';
 

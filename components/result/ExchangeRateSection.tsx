@@ -6,8 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/layout';
-import { describeExchangeRates, describeFxSource, describeStaleRates } from '@/domain/resultText';
-import type { ResultView } from '@/domain/resultView';
+import {
+  describeExchangeRates,
+  describeFxSource,
+  describeStaleRates,
+} from '@/domain/result/resultText';
+import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 
 export type ExchangeRateSectionProps = { view: ResultView; onOpenUrl: (url: string) => void };

@@ -3,8 +3,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { CHART_METRIC_LABELS, createChartRows, type ChartMetric } from '@/domain/resultChart';
-import type { ResultView } from '@/domain/resultView';
+import {
+  CHART_METRIC_LABELS,
+  createChartRows,
+  type ChartMetric,
+} from '@/domain/result/resultChart';
+import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 import { ChartRows } from './ChartRows';
 import { ShowAllButton } from './ShowAllButton';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { iconSizes, spacing } from '@/constants/layout';
-import type { Projection } from '@/domain/result';
-import { getChangeParts, UNRECOGNISED_NOTE } from '@/domain/resultText';
+import type { Projection } from '@/domain/result/result';
+import { getChangeParts, UNRECOGNISED_NOTE } from '@/domain/result/resultText';
 import { ChangeSplit } from './ChangeSplit';
 import { ReasoningSection } from './ReasoningSection';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button } from '@/components/ui/Button';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { HOLDING_ORDER_LABELS, type HoldingOrder } from '@/domain/resultHoldings';
+import { HOLDING_ORDER_LABELS, type HoldingOrder } from '@/domain/result/resultHoldings';
 
 const ORDERS = Object.keys(HOLDING_ORDER_LABELS) as HoldingOrder[];
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { colors, type Tone } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
-import type { BarGeometry } from '@/domain/barChart';
+import type { BarGeometry } from '@/domain/result/barChart';
 import { BarPlot } from './BarPlot';
 
 const BAR_HEIGHT = 8;

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { TickerTile } from '@/components/ui/TickerTile';
-import type { ResultView } from '@/domain/resultView';
-import { createSharedResult } from '@/domain/sharedResult';
+import type { ResultView } from '@/domain/result/resultView';
+import { createSharedResult } from '@/domain/result/sharedResult';
 import { LocaleContext } from '@/hooks/useLocale';
 import { buildAssumptions, buildFxRates } from '@/test/builders';
 import { buildResultFromPositions, buildResultView } from '@/test/resultViews';

@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { screenStyles } from '@/components/ui/screenStyles';
-import { getHoldingKey } from '@/domain/holding';
-import { sortHoldings, type HoldingOrder } from '@/domain/resultHoldings';
+import { getHoldingKey } from '@/domain/portfolio/holding';
+import { sortHoldings, type HoldingOrder } from '@/domain/result/resultHoldings';
 import { HoldingsHeader } from './HoldingsHeader';
 import { ProjectionRow } from './ProjectionRow';
 import { ResultDetails, type ResultDetailsProps } from './ResultDetails';

@@ -8,8 +8,8 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { spacing } from '@/constants/layout';
-import { CONFIDENCE_NOTE, describeProvenance } from '@/domain/resultText';
-import type { ResultView } from '@/domain/resultView';
+import { CONFIDENCE_NOTE, describeProvenance } from '@/domain/result/resultText';
+import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 import { ExchangeRateSection } from './ExchangeRateSection';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MIN_COMPARED_COUNT } from '@/domain/comparison';
+import { MIN_COMPARED_COUNT } from '@/domain/result/comparison';
 import { Button } from '../ui/Button';
 
 export interface CompareButtonProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { MAX_COMPARED_COUNT } from '@/domain/comparison';
-import type { ResultSummary } from '@/domain/savedResult';
+import { MAX_COMPARED_COUNT } from '@/domain/result/comparison';
+import type { ResultSummary } from '@/domain/result/savedResult';
 import { BottomSheet } from '../ui/BottomSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonList } from '../ui/SkeletonList';

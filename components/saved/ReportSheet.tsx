@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { spacing } from '@/constants/layout';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import { getErrorCode } from '@/domain/errors';
-import { MAX_REPORT_COMMENT_LENGTH, reportSchema, type Report } from '@/domain/report';
+import { MAX_REPORT_COMMENT_LENGTH, reportSchema, type Report } from '@/domain/result/report';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';

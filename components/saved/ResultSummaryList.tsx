@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
-import type { ResultSummary } from '@/domain/savedResult';
+import type { ResultSummary } from '@/domain/result/savedResult';
 import { formatDate } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
 import { ResultSummaryRow, type ResultSummaryRowProps } from './ResultSummaryRow';

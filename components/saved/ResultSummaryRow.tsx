@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { iconSizes, spacing } from '@/constants/layout';
 import { formatPercent } from '@/domain/percent';
-import type { ResultSummary } from '@/domain/savedResult';
+import type { ResultSummary } from '@/domain/result/savedResult';
 import { useLocale } from '@/hooks/useLocale';
 import { getScenarioIcon } from '../scenario/presetIcons';
 import { GroupedRow } from '../ui/GroupedRow';

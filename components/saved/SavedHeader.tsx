@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/comparison';
+import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/domain/result/comparison';
 import { formatCount } from '@/domain/textFormat';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';

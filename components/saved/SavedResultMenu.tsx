@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { SavedResult } from '@/domain/savedResult';
+import type { SavedResult } from '@/domain/result/savedResult';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ResultNameDialog } from './ResultNameDialog';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { ShareLink } from '@/domain/shareLink';
+import type { ShareLink } from '@/domain/result/shareLink';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { ResultSummary } from '@/domain/savedResult';
+import type { ResultSummary } from '@/domain/result/savedResult';
 import { playSelectionHaptic } from '@/lib/haptics';
 
 export interface RunSelection {

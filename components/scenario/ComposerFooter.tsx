@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import type { Plan } from '@/domain/account';
+import type { Plan } from '@/domain/account/account';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import type { FxRates } from '@/domain/fx';
-import { listMissingRates } from '@/domain/fxUsage';
-import type { Portfolio } from '@/domain/portfolio';
-import type { Quota } from '@/domain/quota';
+import { listMissingRates } from '@/domain/portfolio/fxUsage';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import type { Quota } from '@/domain/account/quota';
 import { QuotaMeter } from './QuotaMeter';
 
 export type ComposerFooterProps = {

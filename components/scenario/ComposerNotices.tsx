@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/Banner';
-import { describeEdit } from '@/domain/editText';
+import { describeEdit } from '@/domain/portfolio/editText';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import type { RejectedEdit } from '@/domain/sync/queue';
-import type { TrackedRun } from '@/domain/trackedRun';
+import type { TrackedRun } from '@/domain/scenario/trackedRun';
 import { useLocale } from '@/hooks/useLocale';
 
 export type ComposerNoticesProps = {

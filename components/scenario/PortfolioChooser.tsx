@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colors } from '@/constants/colors';
 import type { FxRates } from '@/domain/fx';
 import { formatMoney } from '@/domain/money';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { formatCount } from '@/domain/textFormat';
-import { calculateValuation } from '@/domain/valuation';
+import { calculateValuation } from '@/domain/portfolio/valuation';
 import { useLocale } from '@/hooks/useLocale';
 
 export type PortfolioChooserProps = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { spacing } from '@/constants/layout';
-import { presetKeySchema, PRESETS, type PresetKey } from '@/domain/scenario';
+import { presetKeySchema, PRESETS, type PresetKey } from '@/domain/scenario/scenario';
 import { getScenarioIcon } from './presetIcons';
 
 export type PresetChipsProps = {

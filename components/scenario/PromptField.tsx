@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_PROMPT_LENGTH } from '@/domain/scenario';
+import { MAX_PROMPT_LENGTH } from '@/domain/scenario/scenario';
 
 const INPUT_MIN_HEIGHT = 118;
 

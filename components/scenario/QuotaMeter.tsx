@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { spacing } from '@/constants/layout';
-import type { Quota } from '@/domain/quota';
+import type { Quota } from '@/domain/account/quota';
 import { formatDate, formatDateTime } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
 

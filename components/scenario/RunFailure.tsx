@@ -9,8 +9,8 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
-import { describeRunProblem } from '@/domain/runText';
-import type { RunFailureCode, TrackedRun } from '@/domain/trackedRun';
+import { describeRunProblem } from '@/domain/scenario/runText';
+import type { RunFailureCode, TrackedRun } from '@/domain/scenario/trackedRun';
 
 const FAILURE_ICONS: Partial<Record<RunFailureCode, IconName>> = {
   invalid_output: 'shield-off',

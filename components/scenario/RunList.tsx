@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import type { ListedRun } from '@/domain/trackedRun';
+import type { ListedRun } from '@/domain/scenario/trackedRun';
 import { RunRow, type RunRowProps } from './RunRow';
 
 export type RunListProps = Pick<RunRowProps, 'onOpen' | 'onRunAgain'> & {

@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
-import type { TrackedRun } from '@/domain/trackedRun';
+import type { TrackedRun } from '@/domain/scenario/trackedRun';
 import { ProgressRing } from './ProgressRing';
 import { RunSteps } from './RunSteps';
 

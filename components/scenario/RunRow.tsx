@@ -9,9 +9,9 @@ import { PercentText } from '@/components/ui/PercentText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { iconSizes, spacing } from '@/constants/layout';
 import { formatPercent } from '@/domain/percent';
-import { getRunTitle } from '@/domain/runText';
+import { getRunTitle } from '@/domain/scenario/runText';
 import { formatDateTime } from '@/domain/textFormat';
-import type { ListedRun } from '@/domain/trackedRun';
+import type { ListedRun } from '@/domain/scenario/trackedRun';
 import { useLocale } from '@/hooks/useLocale';
 import { getScenarioIcon } from './presetIcons';
 

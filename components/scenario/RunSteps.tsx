@@ -5,7 +5,7 @@ import { GroupedList } from '@/components/ui/GroupedList';
 import { Icon } from '@/components/ui/Icon';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import type { TrackedRun } from '@/domain/trackedRun';
+import type { TrackedRun } from '@/domain/scenario/trackedRun';
 import { Spinner } from './Spinner';
 
 const STEPS = [

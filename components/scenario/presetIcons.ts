@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { PresetKey } from '@/domain/scenario';
+import type { PresetKey } from '@/domain/scenario/scenario';
 
 const PRESET_ICONS: Readonly<Record<PresetKey, IconName>> = {
   rateCut: 'trending-down',

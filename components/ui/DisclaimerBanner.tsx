@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, getTint } from '@/constants/colors';
 import { iconSizes, spacing } from '@/constants/layout';
-import { DISCLAIMER } from '@/domain/resultText';
+import { DISCLAIMER } from '@/domain/result/resultText';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { codeSchema, emailSchema } from '../signIn';
+import { codeSchema, emailSchema } from '../account/signIn';
 import { timestampSchema } from '../time';
 
 export const authContracts = {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { accountSchema } from '../account';
-import { receiptSchema } from '../billing';
+import { accountSchema } from '../account/account';
+import { receiptSchema } from '../account/billing';
 
 export const billingContracts = {
   /** Sets the caller's plan from a store receipt. Repeating the call changes nothing. */

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { accountSchema } from '../account';
+import { accountSchema } from '../account/account';
 import { nameSchema } from '../name';
-import { reportSchema } from '../report';
-import { scenarioResultSchema } from '../result';
-import { savedResultChangeSchema } from '../savedResult';
+import { reportSchema } from '../result/report';
+import { scenarioResultSchema } from '../result/result';
+import { savedResultChangeSchema } from '../result/savedResult';
 
 export const MAX_RESULT_BATCH_SIZE = 10;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { RUN_TIMEOUT_MS, runSchema, runSummarySchema } from '../run';
-import { presetKeySchema, promptSchema } from '../scenario';
+import { RUN_TIMEOUT_MS, runSchema, runSummarySchema } from '../scenario/run';
+import { presetKeySchema, promptSchema } from '../scenario/scenario';
 
 export const runRequestSchema = z.object({
   runId: z.uuid(),

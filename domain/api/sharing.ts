@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { sharedResultSchema } from '../sharedResult';
-import { shareLinkSchema, shareTokenSchema } from '../shareLink';
+import { sharedResultSchema } from '../result/sharedResult';
+import { shareLinkSchema, shareTokenSchema } from '../result/shareLink';
 
 export const sharingContracts = {
   /** Returns the run's active link when it already has one. */

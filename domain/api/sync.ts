@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { accountSchema } from '../account';
-import { portfolioSchema } from '../portfolio';
+import { accountSchema } from '../account/account';
+import { portfolioSchema } from '../portfolio/portfolio';
 import { cursorSchema } from '../sync/cursor';
 import { MAX_BATCH_SIZE, mutationSchema, rejectionSchema } from '../sync/mutation';
 import { timestampSchema } from '../time';

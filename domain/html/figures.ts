@@ -1,4 +1,4 @@
-import type { BarGeometry } from '../barChart';
+import type { BarGeometry } from '../result/barChart';
 import type { DecimalString } from '../decimal';
 import { formatPercent, getDirection } from '../percent';
 import { html, type Html } from './html';

@@ -1,19 +1,19 @@
-import { getSimilarEpisodes } from '../history';
+import { getSimilarEpisodes } from '../history/history';
 import {
   describeBenchmarkHistory,
   NO_FIGURE_LABEL,
   OPPOSITE_LABEL,
   type BenchmarkHistory,
-} from '../historyText';
+} from '../history/historyText';
 import { formatWeight } from '../percent';
-import { sortHoldings } from '../resultHoldings';
+import { sortHoldings } from '../result/resultHoldings';
 import {
   CONFIDENCE_NOTE,
   getChangeParts,
   UNRECOGNISED_LABEL,
   UNRECOGNISED_NOTE,
-} from '../resultText';
-import type { ResultHolding, ResultView } from '../resultView';
+} from '../result/resultText';
+import type { ResultHolding, ResultView } from '../result/resultView';
 import { renderPercent } from './figures';
 import { html, type Html } from './html';
 

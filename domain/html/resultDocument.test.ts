@@ -6,7 +6,7 @@ import {
   buildProjection,
   buildResult,
 } from '@/test/builders';
-import { createSharedResult } from '../sharedResult';
+import { createSharedResult } from '../result/sharedResult';
 import { html } from './html';
 import { renderResultDocument } from './resultDocument';
 

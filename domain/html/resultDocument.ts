@@ -1,6 +1,6 @@
 import { formatPercent } from '../percent';
-import { describeOutcome, DISCLAIMER } from '../resultText';
-import type { SharedResult } from '../sharedResult';
+import { describeOutcome, DISCLAIMER } from '../result/resultText';
+import type { SharedResult } from '../result/sharedResult';
 import { renderHoldingSection } from './holdingSection';
 import { html, type Html } from './html';
 import { renderPage } from './page';

@@ -1,6 +1,6 @@
-import { createHistoryComparison, NO_TOTAL_LABEL, type ReturnRow } from '../historyText';
+import { createHistoryComparison, NO_TOTAL_LABEL, type ReturnRow } from '../history/historyText';
 import { formatPercent, getDirection } from '../percent';
-import { CHART_METRIC_LABELS, createChartRows, type ChartRow } from '../resultChart';
+import { CHART_METRIC_LABELS, createChartRows, type ChartRow } from '../result/resultChart';
 import {
   describeAssumptions,
   describeExchangeRates,
@@ -9,8 +9,8 @@ import {
   describeProvenance,
   describeStaleRates,
   describeUnrecognisedShare,
-} from '../resultText';
-import type { ResultView } from '../resultView';
+} from '../result/resultText';
+import type { ResultView } from '../result/resultView';
 import { renderBar, renderPercent } from './figures';
 import type { RenderOptions } from './holdingSection';
 import { html, type Html } from './html';

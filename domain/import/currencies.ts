@@ -1,5 +1,5 @@
 import { normaliseCurrencyCode } from '../currency';
-import { getCurrencyName } from '../currencyOptions';
+import { getCurrencyName } from '../portfolio/currencyOptions';
 
 const CURRENCY_MARKS: readonly [RegExp, string][] = [
   [/GBp/, 'GBX'],

@@ -3,7 +3,7 @@ import {
   splitExchange,
   type HoldingForm,
   type HoldingFormErrors,
-} from '../holdingForm';
+} from '../portfolio/holdingForm';
 import { formatDecimalInput } from '../money';
 import type { HoldingDraft } from './preview';
 

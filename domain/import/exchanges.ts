@@ -1,4 +1,4 @@
-import { EXCHANGE_CURRENCIES, normaliseExchange } from '../holding';
+import { EXCHANGE_CURRENCIES, normaliseExchange } from '../portfolio/holding';
 
 /** Each exchange's usual currency. The first exchange of a currency is the proposal for it. */
 const QUOTE_CURRENCIES: Readonly<Record<string, string>> = {

@@ -1,6 +1,6 @@
 import { getMajorCurrency } from '../currency';
 import { Decimal } from '../decimal';
-import { getHoldingKey, type Holding, type HoldingIdentity } from '../holding';
+import { getHoldingKey, type Holding, type HoldingIdentity } from '../portfolio/holding';
 import type { Position } from './positions';
 
 /** London tickers such as `RR.` are written both with and without their final period. */

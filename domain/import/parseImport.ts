@@ -1,6 +1,6 @@
 import { Decimal } from '../decimal';
 import type { DecimalReadings } from '../decimalText';
-import { MAX_QUANTITY_DECIMAL_PLACES } from '../holding';
+import { MAX_QUANTITY_DECIMAL_PLACES } from '../portfolio/holding';
 import { findCurrencyHint } from './currencies';
 import type { Columns } from './headings';
 import { inferDecimalMark, readNumberCell, type DecimalMark } from './numbers';

@@ -1,5 +1,5 @@
 import { Decimal, type DecimalString } from '../decimal';
-import type { AssetType } from '../holding';
+import type { AssetType } from '../portfolio/holding';
 import { findCurrency } from './currencies';
 import { getQuoteCurrency, parseExchange } from './exchanges';
 import type { ColumnField } from './headings';

@@ -1,6 +1,6 @@
 import { buildFxRates, buildHolding, buildPortfolio, TEST_TIMESTAMP } from '@/test/builders';
 import { buildPastedLines, parseOrThrow } from '@/test/imports';
-import type { Holding } from '../holding';
+import type { Holding } from '../portfolio/holding';
 import { createHolding, createPreview } from './preview';
 import { proposeLines, summariseSelection } from './selection';
 

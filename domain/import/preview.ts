@@ -1,8 +1,8 @@
 import type { DecimalString } from '../decimal';
 import { convertAmount, type FxRates } from '../fx';
-import { holdingSchema, type Holding } from '../holding';
-import type { Portfolio } from '../portfolio';
-import { calculateBaseValue } from '../valuation';
+import { holdingSchema, type Holding } from '../portfolio/holding';
+import type { Portfolio } from '../portfolio/portfolio';
+import { calculateBaseValue } from '../portfolio/valuation';
 import { completeFromHoldings, getListingKey } from './existingHoldings';
 import type { ParsedImport } from './parseImport';
 import { listQuestions, resolveMarket, type Answers, type Question } from './questions';

@@ -1,8 +1,8 @@
 import { Decimal } from '../decimal';
-import { describePosition } from '../holdingText';
+import { describePosition } from '../portfolio/holdingText';
 import { formatMagnitude } from '../numberFormat';
 import { formatWeight } from '../percent';
-import { MAX_HOLDING_COUNT } from '../portfolio';
+import { MAX_HOLDING_COUNT } from '../portfolio/portfolio';
 import { formatCount } from '../textFormat';
 import type { PreviewRow } from './preview';
 import type { Selection } from './selection';

@@ -1,7 +1,7 @@
 import { getUnitsPerMajorUnit } from '../currency';
 import { Decimal, sumDecimals, type DecimalString } from '../decimal';
-import { MAX_HOLDING_COUNT } from '../portfolio';
-import { calculateNativeValue } from '../valuation';
+import { MAX_HOLDING_COUNT } from '../portfolio/portfolio';
+import { calculateNativeValue } from '../portfolio/valuation';
 import type { PreviewRow } from './preview';
 
 export interface Selection {

@@ -1,4 +1,4 @@
-import { holdingSchema } from '../holding';
+import { holdingSchema } from '../portfolio/holding';
 import { findKnownExchange, getQuoteCurrency } from './exchanges';
 import { isKnownHeading } from './headings';
 

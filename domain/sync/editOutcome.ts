@@ -1,5 +1,5 @@
 import type { ErrorCode } from '../errors';
-import type { Portfolio } from '../portfolio';
+import type { Portfolio } from '../portfolio/portfolio';
 
 export type EditOutcome =
   /** `portfolio` is the new version of the edited portfolio. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { getEffectivePlan, type Account } from '../account';
-import type { Portfolio } from '../portfolio';
-import { portfolioEditSchema } from '../portfolioEdit';
+import { getEffectivePlan, type Account } from '../account/account';
+import type { Portfolio } from '../portfolio/portfolio';
+import { portfolioEditSchema } from '../portfolio/portfolioEdit';
 import type { EditOutcome } from './editOutcome';
 import { mergeEdit, upsertPortfolio } from './mergeEdit';
 import { getMutationId, rejectionSchema, type Mutation, type Rejection } from './mutation';

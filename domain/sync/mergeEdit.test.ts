@@ -7,8 +7,8 @@ import {
   buildReorderEdit,
   buildUpsertEdit,
 } from '@/test/editBuilders';
-import type { Portfolio } from '../portfolio';
-import type { PortfolioEdit } from '../portfolioEdit';
+import type { Portfolio } from '../portfolio/portfolio';
+import type { PortfolioEdit } from '../portfolio/portfolioEdit';
 import { mergeEdit } from './mergeEdit';
 import { MAX_DELETED_HOLDING_COUNT } from './mergeHoldings';
 

@@ -1,6 +1,6 @@
-import { PLAN_LIMITS, type Plan } from '../account';
-import type { Portfolio } from '../portfolio';
-import type { PortfolioEdit } from '../portfolioEdit';
+import { PLAN_LIMITS, type Plan } from '../account/account';
+import type { Portfolio } from '../portfolio/portfolio';
+import type { PortfolioEdit } from '../portfolio/portfolioEdit';
 import type { EditOutcome } from './editOutcome';
 import { deleteHolding, reorderHoldings, upsertHoldings } from './mergeHoldings';
 

@@ -1,5 +1,5 @@
-import { getHoldingKey, type Holding } from '../holding';
-import { MAX_HOLDING_COUNT, type Portfolio } from '../portfolio';
+import { getHoldingKey, type Holding } from '../portfolio/holding';
+import { MAX_HOLDING_COUNT, type Portfolio } from '../portfolio/portfolio';
 import type { EditOutcome } from './editOutcome';
 
 export const MAX_DELETED_HOLDING_COUNT = 200;

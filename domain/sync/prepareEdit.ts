@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { getEffectivePlan, type Account } from '../account';
+import { getEffectivePlan, type Account } from '../account/account';
 import { AppError } from '../errors';
-import { MAX_HOLDING_COUNT, type Portfolio } from '../portfolio';
-import { portfolioEditSchema, type PortfolioEdit } from '../portfolioEdit';
+import { MAX_HOLDING_COUNT, type Portfolio } from '../portfolio/portfolio';
+import { portfolioEditSchema, type PortfolioEdit } from '../portfolio/portfolioEdit';
 import { getLastWriteAt, mergeEdit, type TimestampedEdit } from './mergeEdit';
 
 interface PreparedEdit extends TimestampedEdit {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { errorCodeSchema, type ErrorCode } from '../errors';
-import { portfolioEditSchema } from '../portfolioEdit';
+import { portfolioEditSchema } from '../portfolio/portfolioEdit';
 import { getMutationId, mutationSchema, type Rejection } from './mutation';
 
 export const queueEntrySchema = mutationSchema.extend({

@@ -1,6 +1,6 @@
-import type { Account } from '../account';
+import type { Account } from '../account/account';
 import type { CallableOutput } from '../api/contracts';
-import type { Portfolio } from '../portfolio';
+import type { Portfolio } from '../portfolio/portfolio';
 import type { Cursor } from './cursor';
 import {
   listActivePortfolios,

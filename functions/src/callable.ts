@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { UserRecord } from '@/domain/account';
+import type { UserRecord } from '@/domain/account/account';
 import {
   CONTRACTS,
   type CallableInput,

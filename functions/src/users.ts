@@ -1,5 +1,5 @@
 import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
-import { userRecordSchema, type UserRecord } from '@/domain/account';
+import { userRecordSchema, type UserRecord } from '@/domain/account/account';
 import { AppError } from '@/domain/errors';
 import { getUserReference } from './collections';
 

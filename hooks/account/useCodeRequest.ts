@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import { getErrorCode } from '@/domain/errors';
-import { emailSchema } from '@/domain/signIn';
+import { emailSchema } from '@/domain/account/signIn';
 import { useAsyncAction } from '../useAsyncAction';
 import { useErrorReporter } from '../useErrorReporter';
 import { useServices } from '../useServices';

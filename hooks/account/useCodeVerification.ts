@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
-import { CODE_LENGTH, parseCodeInput } from '@/domain/signIn';
+import { CODE_LENGTH, parseCodeInput } from '@/domain/account/signIn';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { useAsyncAction } from '../useAsyncAction';
 import { useErrorReporter } from '../useErrorReporter';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
-import type { Receipt } from '@/domain/billing';
+import type { Receipt } from '@/domain/account/billing';
 import { getErrorCode } from '@/domain/errors';
 import {
   describePurchaseFailure,
@@ -9,7 +9,7 @@ import {
   RESTORED_MESSAGE,
   SUBSCRIBED_MESSAGE,
   type PaywallNotice,
-} from '@/domain/paywallText';
+} from '@/domain/account/paywallText';
 import { showToast } from '@/lib/toast';
 import { useAsyncAction } from '../useAsyncAction';
 import { useErrorReporter } from '../useErrorReporter';

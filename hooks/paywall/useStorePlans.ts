@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { sortPlans, type StorePlan } from '@/domain/billing';
+import { sortPlans, type StorePlan } from '@/domain/account/billing';
 import { AppError } from '@/domain/errors';
 import { useAsyncValue, type AsyncValue } from '../useAsyncValue';
 import { useServices } from '../useServices';

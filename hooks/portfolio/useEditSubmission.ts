@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { useAsyncAction } from '../useAsyncAction';
 import { useDiscardGuard, type DiscardGuard } from '../useDiscardGuard';

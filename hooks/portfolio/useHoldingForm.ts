@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Holding } from '@/domain/holding';
+import type { Holding } from '@/domain/portfolio/holding';
 import {
   createEmptyHoldingForm,
   createHoldingForm,
@@ -7,8 +7,8 @@ import {
   type HoldingForm,
   type HoldingFormErrors,
   type HoldingFormField,
-} from '@/domain/holdingForm';
-import type { Portfolio } from '@/domain/portfolio';
+} from '@/domain/portfolio/holdingForm';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { playErrorHaptic } from '@/lib/haptics';
 import { useLocale } from '../useLocale';
 import { useServices } from '../useServices';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import { getErrorCode } from '@/domain/errors';
-import type { Holding } from '@/domain/holding';
-import { moveHoldingId } from '@/domain/holdingOrder';
+import type { Holding } from '@/domain/portfolio/holding';
+import { moveHoldingId } from '@/domain/portfolio/holdingOrder';
 import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import type { CrashReporter } from '@/lib/services';
 import { showToast } from '@/lib/toast';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { listBaseCurrencies } from '@/domain/currencyOptions';
+import { listBaseCurrencies } from '@/domain/portfolio/currencyOptions';
 import { MAX_NAME_LENGTH, nameSchema } from '@/domain/name';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { playErrorHaptic } from '@/lib/haptics';
 import { useFxRates } from '../useFxRates';
 

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import type { PriceDrafts } from '@/domain/priceUpdate';
+import type { PriceDrafts } from '@/domain/portfolio/priceUpdate';
 
 interface PriceDraftState {
   drafts: PriceDrafts;

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ErrorCode } from '@/domain/errors';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useIsOnline } from '../useIsOnline';
 import { usePortfolio } from '../usePortfolios';
 import { useSyncStatus, type SyncStatus } from '../useSyncStatus';

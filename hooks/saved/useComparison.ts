@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { createComparison, parseComparedRunIds, type Comparison } from '@/domain/comparison';
+import { createComparison, parseComparedRunIds, type Comparison } from '@/domain/result/comparison';
 import { AppError } from '@/domain/errors';
 import { useAsyncValue, type AsyncValue } from '../useAsyncValue';
 import { useUserStores } from '../useUserStores';

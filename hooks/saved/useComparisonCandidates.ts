@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
-import type { RunSummary } from '@/domain/run';
-import type { ResultSummary } from '@/domain/savedResult';
+import type { RunSummary } from '@/domain/scenario/run';
+import type { ResultSummary } from '@/domain/result/savedResult';
 import { useAsyncValue } from '../useAsyncValue';
 import { useServices } from '../useServices';
 import { useSavedResults } from './useSavedResults';

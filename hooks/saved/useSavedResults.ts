@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { ErrorCode } from '@/domain/errors';
-import type { SavedResult } from '@/domain/savedResult';
+import type { SavedResult } from '@/domain/result/savedResult';
 import { useUserStores } from '../useUserStores';
 
 /** Returns the saved results that are on the device, most recently saved first. */

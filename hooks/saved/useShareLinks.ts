@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { CallableOutput } from '@/domain/api/contracts';
-import type { ShareLink } from '@/domain/shareLink';
+import type { ShareLink } from '@/domain/result/shareLink';
 import { useAsyncAction } from '../useAsyncAction';
 import { useAsyncValue, type AsyncValue } from '../useAsyncValue';
 import { useErrorToast } from '../useErrorToast';

@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ListedRun } from '@/domain/trackedRun';
+import type { ListedRun } from '@/domain/scenario/trackedRun';
 
 /** Opens the composer with the scenario and portfolio of `run`. */
 export function getComposerHref({ portfolioId, prompt }: ListedRun): Href {

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { mergeTrackedRuns, type ListedRun } from '@/domain/trackedRun';
+import { mergeTrackedRuns, type ListedRun } from '@/domain/scenario/trackedRun';
 import type { RunHistoryState } from '@/stores/runs/runHistoryStore';
 import { useServices } from '../useServices';
 import { useUserStores } from '../useUserStores';

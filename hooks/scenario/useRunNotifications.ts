@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { getRunTitle, NO_CHARGE_NOTE } from '@/domain/runText';
-import type { TrackedRun } from '@/domain/trackedRun';
+import { getRunTitle, NO_CHARGE_NOTE } from '@/domain/scenario/runText';
+import type { TrackedRun } from '@/domain/scenario/trackedRun';
 import { showToast } from '@/lib/toast';
 import type { RunState, RunStore } from '@/stores/runs/runStore';
 import { getRunHref } from './runHrefs';

@@ -1,14 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import type { Portfolio } from '@/domain/portfolio';
-import { findMatchingPreset, hasTypedText } from '@/domain/presetMatch';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { findMatchingPreset, hasTypedText } from '@/domain/scenario/presetMatch';
 import {
   MAX_PROMPT_LENGTH,
   presetKeySchema,
   PRESETS,
   promptSchema,
   type PresetKey,
-} from '@/domain/scenario';
+} from '@/domain/scenario/scenario';
 import { showToast } from '@/lib/toast';
 import { usePortfolios } from '../usePortfolios';
 

@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
-import { isDisconnected, type TrackedRun } from '@/domain/trackedRun';
+import { isDisconnected, type TrackedRun } from '@/domain/scenario/trackedRun';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
 import { useOnlineAction } from '../useOnlineAction';

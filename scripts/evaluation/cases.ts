@@ -1,5 +1,5 @@
-import { PRESETS } from '@/domain/scenario';
-import type { AssetType } from '@/domain/holding';
+import { PRESETS } from '@/domain/scenario/scenario';
+import type { AssetType } from '@/domain/portfolio/holding';
 import {
   expectDifference,
   expectEpisode,

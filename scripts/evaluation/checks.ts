@@ -1,5 +1,5 @@
-import { getHoldingKey, type HoldingIdentity } from '@/domain/holding';
-import type { Projection } from '@/domain/result';
+import { getHoldingKey, type HoldingIdentity } from '@/domain/portfolio/holding';
+import type { Projection } from '@/domain/result/result';
 import type { Analysis } from '@/functions/src/scenarios/pipeline/analyseScenario';
 
 /** Returns a description of the failure, or null when the analysis passes. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { scenarioResultSchema, type ScenarioResult } from '@/domain/result';
+import { scenarioResultSchema, type ScenarioResult } from '@/domain/result/result';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
 import type { KeyValueStorage } from '@/lib/services';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { compareByRecency, savedResultSchema, type SavedResult } from '@/domain/savedResult';
+import { compareByRecency, savedResultSchema, type SavedResult } from '@/domain/result/savedResult';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
 import type { KeyValueStorage } from '@/lib/services';
 import { createTaskQueue } from '../sync/taskQueue';

@@ -1,7 +1,7 @@
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
-import type { ScenarioResult } from '@/domain/result';
-import { RUN_TIMEOUT_MS, runSummarySchema, type Run } from '@/domain/run';
-import { applyRejection, applyServerState, type TrackedRun } from '@/domain/trackedRun';
+import type { ScenarioResult } from '@/domain/result/result';
+import { RUN_TIMEOUT_MS, runSummarySchema, type Run } from '@/domain/scenario/run';
+import { applyRejection, applyServerState, type TrackedRun } from '@/domain/scenario/trackedRun';
 import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import type { SyncState } from '../sync/syncState';
 import type { UserScope } from '../userScope';

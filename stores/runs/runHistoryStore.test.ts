@@ -1,4 +1,4 @@
-import type { Run } from '@/domain/run';
+import type { Run } from '@/domain/scenario/run';
 import { buildUnfinishedRun } from '@/test/runBuilders';
 import { createFakeRunApi, rejectWith } from '@/test/support/fakeRunApi';
 import { createMemoryStorage } from '@/test/support/memoryStorage';

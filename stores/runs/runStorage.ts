@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { trackedRunSchema, type TrackedRun } from '@/domain/trackedRun';
+import { trackedRunSchema, type TrackedRun } from '@/domain/scenario/trackedRun';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
 import type { KeyValueStorage } from '@/lib/services';
 

@@ -1,4 +1,4 @@
-import { isDisconnected } from '@/domain/trackedRun';
+import { isDisconnected } from '@/domain/scenario/trackedRun';
 import { rejectWith } from '@/test/support/fakeRunApi';
 import {
   advanceTime,

@@ -1,5 +1,5 @@
 import type { RejectedEdit } from '@/domain/sync/queue';
-import { isDisconnected } from '@/domain/trackedRun';
+import { isDisconnected } from '@/domain/scenario/trackedRun';
 import { buildRenameEdit } from '@/test/editBuilders';
 import { neverRespond, rejectWith } from '@/test/support/fakeRunApi';
 import {

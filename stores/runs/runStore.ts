@@ -6,7 +6,7 @@ import {
   type ListedRun,
   type RunDraft,
   type TrackedRun,
-} from '@/domain/trackedRun';
+} from '@/domain/scenario/trackedRun';
 import { subscribeToRefreshTriggers } from '../refreshTriggers';
 import type { UserScope } from '../userScope';
 import { createRunClient, type RunClientOptions } from './runClient';

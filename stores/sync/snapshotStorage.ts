@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { accountSchema } from '@/domain/account';
-import { portfolioSchema, type Portfolio } from '@/domain/portfolio';
+import { accountSchema } from '@/domain/account/account';
+import { portfolioSchema, type Portfolio } from '@/domain/portfolio/portfolio';
 import { cursorSchema } from '@/domain/sync/cursor';
 import { EMPTY_SNAPSHOT, type Snapshot } from '@/domain/sync/snapshot';
 import { readJson } from '@/lib/jsonStorage';

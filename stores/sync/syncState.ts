@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand';
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import type { ErrorCode } from '@/domain/errors';
-import type { Portfolio } from '@/domain/portfolio';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import type { QueueEntry, RejectedEdit } from '@/domain/sync/queue';
 
 export interface SyncData {

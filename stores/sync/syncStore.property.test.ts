@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import type { Plan } from '@/domain/account';
+import type { Plan } from '@/domain/account/account';
 import { AppError } from '@/domain/errors';
-import type { Portfolio } from '@/domain/portfolio';
-import { portfolioEditSchema, type PortfolioEdit } from '@/domain/portfolioEdit';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { portfolioEditSchema, type PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import { getMutationId } from '@/domain/sync/mutation';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { buildHoldings, buildPortfolio, buildUser, TEST_TIMESTAMP } from '@/test/builders';

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import type { CallableOutput } from '@/domain/api/contracts';
 import { AppError, type ErrorCode } from '@/domain/errors';
-import type { Portfolio } from '@/domain/portfolio';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import { getMutationId, MAX_BATCH_SIZE, mutationSchema } from '@/domain/sync/mutation';
 import { prepareEdit } from '@/domain/sync/prepareEdit';
 import { collectRejectedEdits, isRejected, type QueueEntry } from '@/domain/sync/queue';

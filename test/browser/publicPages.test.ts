@@ -1,5 +1,5 @@
 import { renderResultDocument } from '@/domain/html/resultDocument';
-import { createSharedResult } from '@/domain/sharedResult';
+import { createSharedResult } from '@/domain/result/sharedResult';
 import { buildHolding, buildPortfolio, buildProjection, buildResult } from '../builders';
 import { createAppServer, runPreset, seedSamplePortfolio } from '../sampleData';
 import { findSeriousViolations } from '../support/accessibility';

@@ -4,7 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { DEV_SITE_SETTINGS } from '@/dev/functions/devSiteSettings';
 import { devStoreVerifiers } from '@/dev/functions/devStoreVerifiers';
-import { userRecordSchema, type UserRecord } from '@/domain/account';
+import { userRecordSchema, type UserRecord } from '@/domain/account/account';
 import type { CallableInput, CallableName, CallableOutput } from '@/domain/api/contracts';
 import { CALLABLES } from '@/functions/src/callables';
 import { getUserReference } from '@/functions/src/collections';

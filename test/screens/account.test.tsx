@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
-import type { UserRecord } from '@/domain/account';
+import type { UserRecord } from '@/domain/account/account';
 import { AppError } from '@/domain/errors';
 import { getUserReference } from '@/functions/src/collections';
 import type { AppServices } from '@/lib/services';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
-import { PRESETS } from '@/domain/scenario';
+import { PRESETS } from '@/domain/scenario/scenario';
 import { buildHolding, buildPortfolio } from '../builders';
 import {
   enterScenario,

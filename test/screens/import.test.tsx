@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor } from 'expo-router/testing-library';
-import type { Holding } from '@/domain/holding';
+import type { Holding } from '@/domain/portfolio/holding';
 import { buildHolding, buildHoldings, buildPortfolio } from '../builders';
 import { buildPastedLines, readSampleBytes } from '../imports';
 import { fillFields, pressButton, renderPortfolioApp } from '../support/portfolioApp';

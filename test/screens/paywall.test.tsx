@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
 import { createFakeBilling, type BillingMode } from '@/dev/fakeBilling';
-import type { Plan } from '@/domain/account';
+import type { Plan } from '@/domain/account/account';
 import { AppError, type ErrorCode } from '@/domain/errors';
 import { getUserReference } from '@/functions/src/collections';
 import { unavailableBilling, type Billing } from '@/lib/billing';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
-import { PRESETS } from '@/domain/scenario';
+import { PRESETS } from '@/domain/scenario/scenario';
 import { buildHolding, buildPortfolio, buildResult, buildSucceededRun } from '../builders';
 import { buildUnfinishedRun } from '../runBuilders';
 import {

@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { EmulatorAddresses } from '@/dev/emulatorServices';
 import { DEV_PROJECT_ID } from '@/dev/project';
-import type { UserRecord } from '@/domain/account';
+import type { UserRecord } from '@/domain/account/account';
 import { getUserReference } from '@/functions/src/collections';
 import { requireVariable } from '@/functions/src/environment';
 import { SESSION_STORAGE_KEY } from '@/stores/sessionStore';

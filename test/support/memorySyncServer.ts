@@ -1,6 +1,6 @@
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import { CONTRACTS, type CallableInput } from '@/domain/api/contracts';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { canPullIncrementally } from '@/domain/sync/cursor';
 import { mergeBatch, type DeviceRecord } from '@/domain/sync/mergeBatch';
 import { listActivePortfolios, upsertPortfolio } from '@/domain/sync/mergeEdit';

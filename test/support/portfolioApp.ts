@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { screen, userEvent } from 'expo-router/testing-library';
-import type { Plan } from '@/domain/account';
+import type { Plan } from '@/domain/account/account';
 import type { FxRates } from '@/domain/fx';
-import { portfolioSchema, type Portfolio } from '@/domain/portfolio';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import { portfolioSchema, type Portfolio } from '@/domain/portfolio/portfolio';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import { getUserCollection } from '@/functions/src/collections';
 import { buildFxRates } from '../builders';
 import { seedPortfolio } from '../seed';

@@ -1,8 +1,8 @@
 import { screen, userEvent } from 'expo-router/testing-library';
-import type { UserRecord } from '@/domain/account';
+import type { UserRecord } from '@/domain/account/account';
 import type { CallableName } from '@/domain/api/contracts';
-import type { Portfolio } from '@/domain/portfolio';
-import type { Run } from '@/domain/run';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import type { Run } from '@/domain/scenario/run';
 import { getUserCollection, getUserReference } from '@/functions/src/collections';
 import type { Api } from '@/lib/services';
 import { buildPortfolio } from '../builders';

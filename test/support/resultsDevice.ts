@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import type { CallableName } from '@/domain/api/contracts';
 import { AppError } from '@/domain/errors';
 import type { Api, KeyValueStorage } from '@/lib/services';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Run } from '@/domain/run';
+import type { Run } from '@/domain/scenario/run';
 import type { RejectedEdit } from '@/domain/sync/queue';
 import { createRunStore } from '@/stores/runs/runStore';
 import { buildResult, buildSucceededRun } from '../builders';

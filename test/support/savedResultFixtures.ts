@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import type { ScenarioResult } from '@/domain/result';
-import { createResultSummary } from '@/domain/savedResult';
-import { SHARE_TOKEN_LENGTH } from '@/domain/shareLink';
+import type { ScenarioResult } from '@/domain/result/result';
+import { createResultSummary } from '@/domain/result/savedResult';
+import { SHARE_TOKEN_LENGTH } from '@/domain/result/shareLink';
 import { getRootCollection } from '@/functions/src/collections';
 import {
   buildAssumptions,

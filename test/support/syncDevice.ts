@@ -1,6 +1,6 @@
 import type { CallableInput } from '@/domain/api/contracts';
 import { AppError, type ErrorCode } from '@/domain/errors';
-import type { PortfolioEdit } from '@/domain/portfolioEdit';
+import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import type { Api } from '@/lib/services';
 import { createSyncStore } from '@/stores/sync/syncStore';
 import { createMemoryStorage } from './memoryStorage';

@@ -14,7 +14,7 @@ import { screenStyles } from '@/components/ui/screenStyles';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
-import { PLAN_LIMITS } from '@/domain/account';
+import { PLAN_LIMITS } from '@/domain/account/account';
 import { useFxNotice } from '@/hooks/portfolio/useFxNotice';
 import { useRefresh } from '@/hooks/portfolio/useRefresh';
 import { useSyncNotices } from '@/hooks/portfolio/useSyncNotices';

@@ -11,7 +11,7 @@ import { useRunSelection } from '@/components/saved/useRunSelection';
 import { Screen } from '@/components/ui/Screen';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { colors } from '@/constants/colors';
-import { MAX_COMPARED_COUNT } from '@/domain/comparison';
+import { MAX_COMPARED_COUNT } from '@/domain/result/comparison';
 import { useAndroidBack } from '@/hooks/account/useAndroidBack';
 import { useSavedResults, useSavedResultsStatus } from '@/hooks/saved/useSavedResults';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

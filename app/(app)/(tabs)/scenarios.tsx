@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import type { ListedRun } from '@/domain/trackedRun';
+import type { ListedRun } from '@/domain/scenario/trackedRun';
 import { getComposerHref, getRunHref } from '@/hooks/scenario/runHrefs';
 import { useRunHistory } from '@/hooks/scenario/useRunHistory';
 import { useAsyncAction } from '@/hooks/useAsyncAction';

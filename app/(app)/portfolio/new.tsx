@@ -4,7 +4,7 @@ import { PortfolioFields } from '@/components/portfolio/PortfolioFields';
 import { SaveFooter } from '@/components/portfolio/SaveFooter';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Screen } from '@/components/ui/Screen';
-import { getDefaultBaseCurrency } from '@/domain/currencyOptions';
+import { getDefaultBaseCurrency } from '@/domain/portfolio/currencyOptions';
 import { useEditSubmission } from '@/hooks/portfolio/useEditSubmission';
 import { usePortfolioForm } from '@/hooks/portfolio/usePortfolioForm';
 import { useServices } from '@/hooks/useServices';

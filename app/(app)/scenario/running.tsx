@@ -4,7 +4,7 @@ import { RunFailure } from '@/components/scenario/RunFailure';
 import { RunProgress } from '@/components/scenario/RunProgress';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { isDisconnected } from '@/domain/trackedRun';
+import { isDisconnected } from '@/domain/scenario/trackedRun';
 import { useVisibleRun } from '@/hooks/scenario/useVisibleRun';
 import { useAccount } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useIsOnline';

@@ -1,4 +1,4 @@
-import { getHoldingKey } from '@/domain/holding';
+import { getHoldingKey } from '@/domain/portfolio/holding';
 import type { ModelHolding } from '@/functions/src/scenarios/model/scenarioModel';
 import { KNOWN_ASSETS, UNHEDGED_FUND_KEYS } from './knownAssets';
 import type { Sector } from './sectors';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { findBenchmark } from '@/domain/episodes';
-import { assetTypeSchema, getHoldingKey, LISTED_EXCHANGES } from '@/domain/holding';
-import { PRESETS } from '@/domain/scenario';
+import { findBenchmark } from '@/domain/history/episodes';
+import { assetTypeSchema, getHoldingKey, LISTED_EXCHANGES } from '@/domain/portfolio/holding';
+import { PRESETS } from '@/domain/scenario/scenario';
 import type { ScenarioInput } from '@/functions/src/scenarios/model/scenarioModel';
 import { analyseScenario } from '@/functions/src/scenarios/pipeline/analyseScenario';
 import { buildModelHolding, buildScenarioInput } from '@/test/fakeModel';

@@ -1,4 +1,4 @@
-import { findEpisode, type Episode } from '@/domain/episodes';
+import { findEpisode, type Episode } from '@/domain/history/episodes';
 import { DAY_MS } from '@/domain/time';
 import type { Theme } from './themes';
 

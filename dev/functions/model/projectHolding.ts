@@ -1,4 +1,4 @@
-import { findBenchmark } from '@/domain/episodes';
+import { findBenchmark } from '@/domain/history/episodes';
 import type { HoldingOutput } from '@/functions/src/scenarios/model/outputSchemas';
 import type { BatchInput, ModelHolding } from '@/functions/src/scenarios/model/scenarioModel';
 import { describeAsset, type Asset } from './assets';

@@ -1,4 +1,4 @@
-import { PRESETS } from '@/domain/scenario';
+import { PRESETS } from '@/domain/scenario/scenario';
 import type { Sector } from './sectors';
 
 /** A kind of event. Its figures come from `episodeIds`, of which the first is the closest. */

@@ -1,4 +1,4 @@
-import { userRecordSchema, type UserRecord } from '@/domain/account';
+import { userRecordSchema, type UserRecord } from '@/domain/account/account';
 import { releaseUserPurchases } from '../billing/purchases';
 import { getUserReference } from '../collections';
 import type { FunctionDependencies } from '../dependencies';

@@ -2,7 +2,7 @@ import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { AppError, type ErrorCode } from '@/domain/errors';
-import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@/domain/signIn';
+import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@/domain/account/signIn';
 import { addMilliseconds, MINUTE_MS } from '@/domain/time';
 import { getRootCollection } from '../collections';
 import type { FunctionDependencies } from '../dependencies';

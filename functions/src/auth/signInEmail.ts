@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MINUTES } from '@/domain/signIn';
+import { CODE_LIFETIME_MINUTES } from '@/domain/account/signIn';
 
 interface SignInEmail {
   subject: string;

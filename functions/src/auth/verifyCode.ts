@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
-import { userRecordSchema, type UserRecord } from '@/domain/account';
-import { getNextQuotaResetAt } from '@/domain/quota';
+import { userRecordSchema, type UserRecord } from '@/domain/account/account';
+import { getNextQuotaResetAt } from '@/domain/account/quota';
 import { definePublicCallable } from '../callable';
 import { getRootCollection, getUserReference } from '../collections';
 import { eraseUser } from './eraseUser';

@@ -1,5 +1,5 @@
 import * as logger from 'firebase-functions/logger';
-import type { Receipt } from '@/domain/billing';
+import type { Receipt } from '@/domain/account/billing';
 import { getErrorCode } from '@/domain/errors';
 import type { FunctionDependencies } from '../dependencies';
 import { recordPurchase } from './recordPurchase';

@@ -1,5 +1,5 @@
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import { userRecordSchema, type UserRecord } from '@/domain/account';
+import { userRecordSchema, type UserRecord } from '@/domain/account/account';
 import { getUserReference } from '../collections';
 import {
   getPurchaseExpiry,

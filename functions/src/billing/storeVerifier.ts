@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Receipt } from '@/domain/billing';
+import type { Receipt } from '@/domain/account/billing';
 import { AppError } from '@/domain/errors';
 import type { PurchaseState } from './purchaseState';
 

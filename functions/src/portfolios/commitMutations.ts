@@ -5,9 +5,9 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import type { Account } from '@/domain/account';
-import { portfolioSchema, type Portfolio } from '@/domain/portfolio';
-import { portfolioEditSchema } from '@/domain/portfolioEdit';
+import type { Account } from '@/domain/account/account';
+import { portfolioSchema, type Portfolio } from '@/domain/portfolio/portfolio';
+import { portfolioEditSchema } from '@/domain/portfolio/portfolioEdit';
 import { SYNC_RETENTION_MS } from '@/domain/sync/cursor';
 import { deviceRecordSchema, mergeBatch } from '@/domain/sync/mergeBatch';
 import { upsertPortfolio } from '@/domain/sync/mergeEdit';

@@ -1,5 +1,5 @@
 import type { Firestore, Query, QuerySnapshot } from 'firebase-admin/firestore';
-import { portfolioSchema, type Portfolio } from '@/domain/portfolio';
+import { portfolioSchema, type Portfolio } from '@/domain/portfolio/portfolio';
 import { getUserCollection } from '../collections';
 
 export function createActivePortfoliosQuery(firestore: Firestore, userId: string): Query {

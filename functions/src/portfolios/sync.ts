@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Account } from '@/domain/account';
+import type { Account } from '@/domain/account/account';
 import { AppError } from '@/domain/errors';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { canPullIncrementally, type Cursor } from '@/domain/sync/cursor';
 import { defineUserCallable } from '../callable';
 import { getUserCollection } from '../collections';

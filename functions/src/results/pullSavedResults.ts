@@ -1,4 +1,4 @@
-import { savedResultChangeSchema } from '@/domain/savedResult';
+import { savedResultChangeSchema } from '@/domain/result/savedResult';
 import { defineUserCallable } from '../callable';
 import { getUserCollection } from '../collections';
 

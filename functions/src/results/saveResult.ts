@@ -1,4 +1,4 @@
-import { createResultSummary } from '@/domain/savedResult';
+import { createResultSummary } from '@/domain/result/savedResult';
 import { defineUserCallable } from '../callable';
 import { loadResult } from '../scenarios/runRecords';
 import { updateSavedResult } from './savedResultRecords';

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import type { CallableOutput } from '@/domain/api/contracts';
-import { savedResultChangeSchema, type SavedResult } from '@/domain/savedResult';
+import { savedResultChangeSchema, type SavedResult } from '@/domain/result/savedResult';
 import { getUserCollection, getUserReference } from '../collections';
 import { runUserTransaction } from '../users';
 

@@ -1,10 +1,10 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import type { UserRecord } from '@/domain/account';
+import type { UserRecord } from '@/domain/account/account';
 import type { RunRequest } from '@/domain/api/scenarios';
 import { AppError } from '@/domain/errors';
-import { portfolioSchema, type Portfolio } from '@/domain/portfolio';
-import { getQuota } from '@/domain/quota';
-import { runSchema, type Run } from '@/domain/run';
+import { portfolioSchema, type Portfolio } from '@/domain/portfolio/portfolio';
+import { getQuota } from '@/domain/account/quota';
+import { runSchema, type Run } from '@/domain/scenario/run';
 import { HOUR_MS } from '@/domain/time';
 import type { UserContext } from '../callable';
 import { getUserCollection } from '../collections';

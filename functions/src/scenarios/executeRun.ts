@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { AppError, getErrorCode } from '@/domain/errors';
-import { runErrorCodeSchema, type Run, type RunErrorCode } from '@/domain/run';
+import { runErrorCodeSchema, type Run, type RunErrorCode } from '@/domain/scenario/run';
 import type { UserContext } from '../callable';
 import type { AdmittedRun } from './admitRun';
 import { analyseScenario, type Analysis, type AnalysisProgress } from './pipeline/analyseScenario';

@@ -1,7 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors';
-import { runSummarySchema, type RunSummary } from '@/domain/run';
+import { runSummarySchema, type RunSummary } from '@/domain/scenario/run';
 import { timestampSchema } from '@/domain/time';
 import { defineUserCallable } from '../callable';
 import { getUserCollection } from '../collections';

@@ -1,7 +1,7 @@
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors';
-import type { ScenarioResult } from '@/domain/result';
-import { RUN_TIMEOUT_MS, runSchema, type Run, type RunSummary } from '@/domain/run';
+import type { ScenarioResult } from '@/domain/result/result';
+import { RUN_TIMEOUT_MS, runSchema, type Run, type RunSummary } from '@/domain/scenario/run';
 import { getUserCollection } from '../collections';
 
 export const TIMEOUT_OUTCOME = { status: 'failed', errorCode: 'timeout' } as const;

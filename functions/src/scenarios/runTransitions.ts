@@ -1,10 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
-import type { UserRecord } from '@/domain/account';
-import type { Portfolio } from '@/domain/portfolio';
-import { calculateProjection } from '@/domain/projection';
-import { getQuota } from '@/domain/quota';
-import type { ScenarioResult } from '@/domain/result';
-import type { Run } from '@/domain/run';
+import type { UserRecord } from '@/domain/account/account';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { calculateProjection } from '@/domain/result/projection';
+import { getQuota } from '@/domain/account/quota';
+import type { ScenarioResult } from '@/domain/result/result';
+import type { Run } from '@/domain/scenario/run';
 import type { UserContext } from '../callable';
 import { getUserCollection, getUserReference } from '../collections';
 import { runUserTransaction } from '../users';

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
-import { createResultSummary } from '@/domain/savedResult';
-import { SHARE_TOKEN_LENGTH, shareLinkSchema } from '@/domain/shareLink';
+import { createResultSummary } from '@/domain/result/savedResult';
+import { SHARE_TOKEN_LENGTH, shareLinkSchema } from '@/domain/result/shareLink';
 import { defineUserCallable } from '../callable';
 import { getRootCollection } from '../collections';
 import { loadResult } from '../scenarios/runRecords';

@@ -1,5 +1,5 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { shareLinkSchema } from '@/domain/shareLink';
+import { shareLinkSchema } from '@/domain/result/shareLink';
 import { defineUserCallable } from '../callable';
 import { queryActiveLinks } from './shareLinks';
 

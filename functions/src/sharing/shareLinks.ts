@@ -1,8 +1,8 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors';
-import { createSharedResult, type SharedResult } from '@/domain/sharedResult';
-import { shareLinkSchema, shareTokenSchema } from '@/domain/shareLink';
+import { createSharedResult, type SharedResult } from '@/domain/result/sharedResult';
+import { shareLinkSchema, shareTokenSchema } from '@/domain/result/shareLink';
 import { getRootCollection } from '../collections';
 import { loadResult } from '../scenarios/runRecords';
 

@@ -20,7 +20,7 @@ export function renderDeletionPage({ supportEmail }: SiteSettings): string {
         items: [
           'Your email address, portfolios, analyses, saved results and reports.',
           'Every link that you shared stops working.',
-          'We keep a note that each link was revoked and the state of each store purchase. Neither identifies you.',
+          'We keep a note that each link was revoked and the state of each store purchase. Neither identifies you. A scrambled count of sign-in requests from your network expires by itself.',
         ],
       },
       {

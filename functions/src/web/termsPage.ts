@@ -1,4 +1,4 @@
-import { PLAN_LIMITS } from '@/domain/account';
+import { PLAN_LIMITS } from '@/domain/account/account';
 import { html } from '@/domain/html/html';
 import { renderEmailLink, renderLegalPage } from './legalPage';
 import type { SiteSettings } from './siteSettings';

@@ -1,5 +1,5 @@
-import type { UserRecord } from '@/domain/account';
-import type { Portfolio } from '@/domain/portfolio';
+import type { UserRecord } from '@/domain/account/account';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { SYNC_RETENTION_MS, type Cursor } from '@/domain/sync/cursor';
 import type { Mutation } from '@/domain/sync/mutation';
 import { getUserCollection } from '@/functions/src/collections';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { UserRecord } from '@/domain/account';
+import type { UserRecord } from '@/domain/account/account';
 import type { RunRequest } from '@/domain/api/scenarios';
-import type { Portfolio } from '@/domain/portfolio';
-import { PRESETS } from '@/domain/scenario';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { PRESETS } from '@/domain/scenario/scenario';
 import { getUserCollection } from '@/functions/src/collections';
 import type { FunctionDependencies } from '@/functions/src/dependencies';
 import type { BatchInput } from '@/functions/src/scenarios/model/scenarioModel';

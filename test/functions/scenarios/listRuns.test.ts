@@ -1,5 +1,5 @@
 import { Query } from 'firebase-admin/firestore';
-import { RUN_TIMEOUT_MS, type Run } from '@/domain/run';
+import { RUN_TIMEOUT_MS, type Run } from '@/domain/scenario/run';
 import { buildSucceededRun } from '../../builders';
 import { seedRun } from '../../seed';
 import { createTestServer } from '../harness';

@@ -1,4 +1,4 @@
-import { RUN_TIMEOUT_MS } from '@/domain/run';
+import { RUN_TIMEOUT_MS } from '@/domain/scenario/run';
 import { HOUR_MS } from '@/domain/time';
 import { buildSucceededRun } from '../../builders';
 import { createFakeModel } from '../../fakeModel';

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/errors';
-import { RUN_TIMEOUT_MS } from '@/domain/run';
+import { RUN_TIMEOUT_MS } from '@/domain/scenario/run';
 import { loadResult } from '@/functions/src/scenarios/runRecords';
 import { buildHolding, buildHoldings, buildPortfolio, TEST_TIMESTAMP } from '../../builders';
 import { buildBatchOutput, createFakeModel } from '../../fakeModel';

@@ -8,7 +8,7 @@ import { PortfolioFallback } from '@/components/portfolio/PortfolioFallback';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { createHolding, type PreviewRow } from '@/domain/import/preview';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { formatCount } from '@/domain/textFormat';
 import { useImportSource } from '@/hooks/import/useImportSource';
 import { useEditSubmission } from '@/hooks/portfolio/useEditSubmission';

@@ -7,8 +7,8 @@ import { UnchangedPricesToggle } from '@/components/portfolio/UnchangedPricesTog
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import type { Portfolio } from '@/domain/portfolio';
-import { parsePriceUpdate } from '@/domain/priceUpdate';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { parsePriceUpdate } from '@/domain/portfolio/priceUpdate';
 import { useEditSubmission } from '@/hooks/portfolio/useEditSubmission';
 import { usePriceDrafts } from '@/hooks/portfolio/usePriceDrafts';
 import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';

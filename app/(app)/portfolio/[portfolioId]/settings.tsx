@@ -5,7 +5,7 @@ import { PortfolioFields } from '@/components/portfolio/PortfolioFields';
 import { SaveFooter } from '@/components/portfolio/SaveFooter';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Screen } from '@/components/ui/Screen';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useEditSubmission } from '@/hooks/portfolio/useEditSubmission';
 import { usePortfolioForm } from '@/hooks/portfolio/usePortfolioForm';
 import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';

@@ -4,7 +4,7 @@ import { EpisodeBreakdown } from '@/components/history/EpisodeBreakdown';
 import { ResultFallback } from '@/components/result/ResultFallback';
 import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { Screen } from '@/components/ui/Screen';
-import { findEpisode } from '@/domain/episodes';
+import { findEpisode } from '@/domain/history/episodes';
 import { useRouteResult } from '@/hooks/useRouteResult';
 
 export default function EpisodeScreen(): ReactElement {

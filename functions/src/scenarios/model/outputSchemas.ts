@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BENCHMARKS, EPISODES } from '@/domain/episodes';
+import { BENCHMARKS, EPISODES } from '@/domain/history/episodes';
 
 export const MIN_CHANGE_PCT = -100;
 export const MAX_CHANGE_PCT = 500;

@@ -1,4 +1,4 @@
-import type { AssetType } from '@/domain/holding';
+import type { AssetType } from '@/domain/portfolio/holding';
 import type { Interpretation } from './outputSchemas';
 
 /** Everything that the model learns about a holding. */

@@ -1,6 +1,6 @@
 import { setMaxListeners } from 'node:events';
 import { AppError } from '@/domain/errors';
-import type { ScenarioResult } from '@/domain/result';
+import type { ScenarioResult } from '@/domain/result/result';
 import type {
   ModelRequestOptions,
   ModelResponse,

@@ -2,9 +2,9 @@ import { getMajorCurrency } from '@/domain/currency';
 import { Decimal } from '@/domain/decimal';
 import { AppError } from '@/domain/errors';
 import { convertAmount, type FxRates } from '@/domain/fx';
-import type { Portfolio } from '@/domain/portfolio';
-import { scenarioResultSchema, type ScenarioResult } from '@/domain/result';
-import { calculateValuation } from '@/domain/valuation';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { scenarioResultSchema, type ScenarioResult } from '@/domain/result/result';
+import { calculateValuation } from '@/domain/portfolio/valuation';
 import type { ScenarioInput } from '../model/scenarioModel';
 
 export const RATE_SIGNIFICANT_DIGITS = 6;

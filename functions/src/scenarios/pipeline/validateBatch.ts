@@ -1,7 +1,7 @@
 import { Decimal, type DecimalString } from '@/domain/decimal';
-import { getHoldingKey } from '@/domain/holding';
+import { getHoldingKey } from '@/domain/portfolio/holding';
 import { calculateChangePct, compoundChanges, getDirection } from '@/domain/percent';
-import type { Assumptions, Projection } from '@/domain/result';
+import type { Assumptions, Projection } from '@/domain/result/result';
 import {
   batchOutputSchema,
   MAX_CHANGE_PCT,

@@ -1,6 +1,6 @@
 import { Decimal } from '@/domain/decimal';
 import { AppError } from '@/domain/errors';
-import type { Assumptions } from '@/domain/result';
+import type { Assumptions } from '@/domain/result/result';
 import { interpretationOutputSchema, type Interpretation } from '../model/outputSchemas';
 import type { ModelResponse, ScenarioInput } from '../model/scenarioModel';
 import { RATE_SIGNIFICANT_DIGITS } from './snapshots';

@@ -1,4 +1,4 @@
-import { SERIES, type Episode } from '@/domain/episodes';
+import { SERIES, type Episode } from '@/domain/history/episodes';
 
 /** Formats `episodes` as a list, then as a table with one row for each series. */
 export function formatEpisodeTable(episodes: readonly Episode[]): string {

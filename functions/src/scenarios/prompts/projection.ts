@@ -1,4 +1,4 @@
-import { EPISODES } from '@/domain/episodes';
+import { EPISODES } from '@/domain/history/episodes';
 import { MAX_CHANGE_PCT, MIN_CHANGE_PCT } from '../model/outputSchemas';
 import { COMMON_RULES } from './commonRules';
 import { formatEpisodeTable } from './episodeTable';
