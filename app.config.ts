@@ -49,7 +49,7 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-localization',
     [

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { chromium, type Browser, type Page, type ViewportSize } from 'playwright-core';
+import { DEFAULT_MODES, MODES_STORAGE_KEY, type Modes } from '@/dev/controls/modes';
 import { DEV_PROJECT_ID } from '@/dev/project';
 import { requireVariable } from '@/functions/src/environment';
 import { requireProgram } from '@/scripts/stack/prerequisites';
@@ -48,15 +49,26 @@ export async function openPage(viewport: ViewportSize = PHONE_VIEWPORT): Promise
   return context.newPage();
 }
 
+interface OpenAppOptions extends LaunchOptions {
+  viewport?: ViewportSize;
+  /** The dev controls' modes that belong to one device. */
+  modes?: Partial<Pick<Modes, 'network' | 'billing'>>;
+  /** Runs before the app loads, for example to intercept a callable. */
+  preparePage?: (page: Page) => Promise<unknown>;
+}
+
 /** Opens the browser preview on a new device. */
-export async function openApp(options: LaunchOptions & { viewport?: ViewportSize } = {}) {
+export async function openApp(options: OpenAppOptions = {}) {
   const url = new URL(options.path ?? '/', requireVariable('PREVIEW_URL'));
   if (options.user) url.searchParams.set('token', await createCustomToken(options.user));
 
   const page = await openPage(options.viewport);
+  await options.preparePage?.(page);
+  const modesEntry = [MODES_STORAGE_KEY, JSON.stringify({ ...DEFAULT_MODES, ...options.modes })];
+  const storageEntries = [...buildStorageEntries(options), modesEntry];
   // Init scripts also run on a reload, which must keep what the app has stored since.
   await page.addInitScript(`if (localStorage.length === 0) {
-    for (const [key, value] of ${JSON.stringify(buildStorageEntries(options))}) {
+    for (const [key, value] of ${JSON.stringify(storageEntries)}) {
       localStorage.setItem(key, value);
     }
   }`);

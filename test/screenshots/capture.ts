@@ -1,0 +1,43 @@
+import type { Page } from 'playwright-core';
+import type { CallableName } from '@/domain/api/contracts';
+import type { ErrorCode } from '@/domain/errors';
+import { findSeriousViolations } from '../support/accessibility';
+import { saveScreenshot } from '../support/browser';
+
+const VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
+
+/** Longer than the app's longest transition. JavaScript animations emit no event to wait for. */
+const SETTLE_MS = 450;
+
+/** Saves `screenshots/{width}x{height}/{name}.png` at each size, and checks the state with axe. */
+export async function captureState(page: Page, name: string) {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(SETTLE_MS);
+    await saveScreenshot(page, `${viewport.width}x${viewport.height}/${name}`);
+  }
+  expect(await findSeriousViolations(page)).toEqual([]);
+}
+
+const CORS_HEADERS = { 'access-control-allow-origin': '*' };
+
+/** Leaves every call of `name` unanswered, which holds the app in its loading state. */
+export function stallCallable(page: Page, name: CallableName) {
+  return page.route(`**/${name}`, () => {});
+}
+
+export function failCallable(page: Page, name: CallableName, code: ErrorCode) {
+  const json = { error: { status: 'INTERNAL', message: code, details: { code } } };
+  return page.route(`**/${name}`, (route) =>
+    route.fulfill({ status: 500, headers: CORS_HEADERS, json }),
+  );
+}
+
+export function stubCallable(page: Page, name: CallableName, result: object) {
+  return page.route(`**/${name}`, (route) =>
+    route.fulfill({ headers: CORS_HEADERS, json: { result } }),
+  );
+}
