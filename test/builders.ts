@@ -166,6 +166,19 @@ export function buildSucceededRun(result: ScenarioResult = buildResult()): Run {
   };
 }
 
+/** Builds a run without a result, by default one that the model has not yet interpreted. */
+export function buildUnfinishedRun(overrides: Partial<Run> = {}): Run {
+  return {
+    ...buildSucceededRun(buildResult()),
+    status: 'running',
+    title: null,
+    projectedCount: 0,
+    overallPct: null,
+    result: null,
+    ...overrides,
+  };
+}
+
 export function buildSavedResult(result: ScenarioResult = buildResult()): SavedResult {
   return { ...createResultSummary(result), savedAt: result.createdAt };
 }

@@ -1,5 +1,4 @@
-import { buildSucceededRun } from '@/test/builders';
-import { buildUnfinishedRun } from '@/test/runBuilders';
+import { buildSucceededRun, buildUnfinishedRun } from '@/test/builders';
 import {
   applyRejection,
   applyServerState,

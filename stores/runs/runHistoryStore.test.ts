@@ -1,5 +1,5 @@
 import type { Run } from '@/domain/scenario/run';
-import { buildUnfinishedRun } from '@/test/runBuilders';
+import { buildUnfinishedRun } from '@/test/builders';
 import { createFakeRunApi, rejectWith } from '@/test/support/fakeRunApi';
 import { createMemoryStorage } from '@/test/support/memoryStorage';
 import { createTestScope } from '@/test/support/testScope';

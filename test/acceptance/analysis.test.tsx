@@ -1,17 +1,13 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 import { buildHolding, buildPortfolio } from '../builders';
-import {
-  enterScenario,
-  pressButton,
-  renderScenarioApp,
-  selectOption,
-} from '../support/renderScenarioApp';
+import { pressButton, pressControl } from '../support/interactions';
+import { enterScenario, renderScenarioApp } from '../support/renderScenarioApp';
 
 it('acceptance 5: the Rate spike preset projects both holdings with their reasoning', async () => {
   const holdings = [buildHolding({ ticker: 'BHP' }), buildHolding({ ticker: 'CBA' })];
   await renderScenarioApp({ portfolios: [buildPortfolio({ holdings })] });
 
-  await selectOption('Rate spike');
+  await pressControl('radio', 'Rate spike');
   await pressButton('Analyse');
   await pressButton(/^BHP.*, (up|down|flat) .*%, confidence (100|\d\d?) out of 100/);
   await pressButton(/^CBA.*, (up|down|flat) .*%, confidence (100|\d\d?) out of 100/);

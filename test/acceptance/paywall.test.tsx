@@ -2,7 +2,7 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { buildPortfolio } from '../builders';
 import { seedPortfolio } from '../seed';
 import { getAppFirestore, seedUser } from '../support/emulators';
-import { pressButton } from '../support/portfolioApp';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function renderFreeUserWithPortfolio() {

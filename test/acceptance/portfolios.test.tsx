@@ -2,7 +2,7 @@ import { screen, within } from 'expo-router/testing-library';
 import { buildHolding, buildPortfolio } from '../builders';
 import { seedPortfolio } from '../seed';
 import { getAppFirestore, seedUser } from '../support/emulators';
-import { fillFields, pressButton } from '../support/portfolioApp';
+import { fillFields, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 it('acceptance 1: a new account sees the empty state and no sample data', async () => {

@@ -1,16 +1,12 @@
 import { router } from 'expo-router';
-import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import type { AppServices } from '@/lib/services';
 import { buildHolding, buildPortfolio, buildResult, buildSucceededRun } from '../builders';
 import { seedPortfolio, seedRun } from '../seed';
 import { createCustomToken, getAppFirestore, seedUser } from '../support/emulators';
-import { fillFields, pressButton } from '../support/portfolioApp';
+import { fillFields, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { buildTitledResult, seedUserWithSavedResults } from '../support/savedResultFixtures';
-
-async function pressChoice(role: 'checkbox' | 'radio', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function saveOpenResult(name: string) {
   await pressButton('Save');
@@ -39,8 +35,8 @@ it('acceptance 8: two saved results compare by holding, with a dash for a missin
   await act(async () => router.dismissTo('/saved'));
 
   await pressButton('Select results to compare');
-  await pressChoice('checkbox', /^Spike/);
-  await pressChoice('checkbox', /^Cut/);
+  await pressControl('checkbox', /^Spike/);
+  await pressControl('checkbox', /^Cut/);
   await pressButton('Compare 2 results');
 
   // (−10 − 4) / 2
@@ -95,7 +91,7 @@ it('acceptance 10: offline, Saved lists the results and Analyse shows the toast'
   expect(await screen.findByRole('button', { name: /^Recession.*−10\.0%/ })).toBeOnTheScreen();
 
   await act(async () => router.push('/scenario/new'));
-  await pressChoice('radio', 'Rate spike');
+  await pressControl('radio', 'Rate spike');
   await pressButton('Analyse');
 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import type { AppServices } from '@/lib/services';
 import { buildPortfolio, TEST_TIMESTAMP } from '../builders';
 import { seedPortfolio } from '../seed';
 import { getAppFirestore, seedUser } from '../support/emulators';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-linking', () => ({
@@ -21,10 +22,6 @@ async function openAccount(userOverrides: Partial<UserRecord> = {}) {
   const app = await renderApp({ user, path: '/account' });
   await screen.findByText(user.email);
   return { app, user };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findSignInScreen() {

@@ -2,18 +2,14 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { PRESETS } from '@/domain/scenario/scenario';
 import { buildHolding, buildPortfolio } from '../builders';
-import {
-  enterScenario,
-  pressButton,
-  renderScenarioApp,
-  selectOption,
-} from '../support/renderScenarioApp';
+import { pressButton, pressControl } from '../support/interactions';
+import { enterScenario, renderScenarioApp } from '../support/renderScenarioApp';
 
 const TYPED_TEXT = 'Iron ore falls by a third.';
 
 it('fills the text from a preset', async () => {
   await renderScenarioApp();
-  await selectOption('Recession');
+  await pressControl('radio', 'Recession');
   expect(screen.getByLabelText('Scenario')).toHaveDisplayValue(PRESETS.recession.prompt);
   expect(screen.getByRole('radio', { name: 'Recession' })).toBeChecked();
 });
@@ -21,7 +17,7 @@ it('fills the text from a preset', async () => {
 it('restores typed text that a preset replaced', async () => {
   await renderScenarioApp();
   await enterScenario(TYPED_TEXT);
-  await selectOption('Recession');
+  await pressControl('radio', 'Recession');
   await pressButton('Undo');
   expect(screen.getByLabelText('Scenario')).toHaveDisplayValue(TYPED_TEXT);
 });
@@ -66,7 +62,7 @@ it.each([
 
 it('shows the offline toast instead of running', async () => {
   const app = await renderScenarioApp();
-  await selectOption('Recession');
+  await pressControl('radio', 'Recession');
   await app.setOnline(false);
   await pressButton('Analyse');
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();

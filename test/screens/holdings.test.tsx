@@ -2,12 +2,8 @@ import { router } from 'expo-router';
 import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
 import { DAY_MS } from '@/domain/time';
 import { buildHolding, buildPortfolio } from '../builders';
-import {
-  fillFields,
-  getPastTimestamp,
-  pressButton,
-  renderPortfolioApp,
-} from '../support/portfolioApp';
+import { fillFields, pressButton } from '../support/interactions';
+import { getPastTimestamp, renderPortfolioApp } from '../support/portfolioApp';
 
 const OLD_TIMESTAMP = getPastTimestamp(21 * DAY_MS);
 const portfolio = buildPortfolio({

@@ -2,7 +2,8 @@ import { screen, userEvent, waitFor } from 'expo-router/testing-library';
 import type { Holding } from '@/domain/portfolio/holding';
 import { buildHolding, buildHoldings, buildPortfolio } from '../builders';
 import { buildPastedLines, readSampleBytes } from '../imports';
-import { fillFields, pressButton, renderPortfolioApp } from '../support/portfolioApp';
+import { fillFields, pressButton } from '../support/interactions';
+import { renderPortfolioApp } from '../support/portfolioApp';
 
 async function openImport(holdings: Holding[] = []) {
   const portfolio = buildPortfolio({ holdings });

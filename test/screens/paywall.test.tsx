@@ -6,7 +6,7 @@ import { AppError, type ErrorCode } from '@/domain/errors';
 import { getUserReference } from '@/functions/src/collections';
 import { unavailableBilling, type Billing } from '@/lib/billing';
 import { getAppFirestore, seedUser } from '../support/emulators';
-import { pressButton } from '../support/portfolioApp';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-linking', () => ({
@@ -66,10 +66,6 @@ async function renderWithOpenSheet() {
   return { onPurchase, completePayment: () => act(async () => resolveSheet()) };
 }
 
-async function pressLink(name: string) {
-  await userEvent.press(await screen.findByRole('link', { name }));
-}
-
 describe('offer', () => {
   it("shows the store's prices and the saving, with the annual plan selected", async () => {
     await renderPaywall();
@@ -118,7 +114,7 @@ describe('offer', () => {
 
   it.each(['Terms', 'Privacy'])('links to %s', async (name) => {
     const { app } = await renderPaywall();
-    await pressLink(name);
+    await pressControl('link', name);
     expect(openURL).toHaveBeenLastCalledWith(
       `${app.services.config.publicBaseUrl}/${name.toLowerCase()}`,
     );
@@ -205,14 +201,14 @@ describe('payment whose verification failed', () => {
 describe('restore', () => {
   it('says when there is nothing to restore', async () => {
     await renderPaywall();
-    await pressLink('Restore purchases');
+    await pressControl('link', 'Restore purchases');
     expect(await screen.findByText(/no subscription to restore/)).toBeOnTheScreen();
   });
 
   it("grants Pro from the store account's subscription and closes the paywall", async () => {
     const { app, user, readPlan } = await renderPaywall();
     await app.services.billing.purchase('pro_annual', user.id);
-    await pressLink('Restore purchases');
+    await pressControl('link', 'Restore purchases');
     await waitFor(() => expect(screen).toHavePathname('/'));
     expect(await readPlan()).toBe('pro');
   });
@@ -220,7 +216,7 @@ describe('restore', () => {
   it('says when the subscription belongs to another account', async () => {
     const { app } = await renderPaywall();
     await app.services.billing.purchase('pro_annual', (await seedUser()).id);
-    await pressLink('Restore purchases');
+    await pressControl('link', 'Restore purchases');
     expect(await screen.findByText(/belongs to another Squall account/)).toBeOnTheScreen();
   });
 });

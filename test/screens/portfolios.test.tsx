@@ -3,12 +3,8 @@ import { act, fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-
 import { RefreshControl } from 'react-native';
 import { HOUR_MS } from '@/domain/time';
 import { buildFxRates, buildHolding, buildHoldings, buildPortfolio } from '../builders';
-import {
-  fillFields,
-  getPastTimestamp,
-  pressButton,
-  renderPortfolioApp,
-} from '../support/portfolioApp';
+import { fillFields, pressButton } from '../support/interactions';
+import { getPastTimestamp, renderPortfolioApp } from '../support/portfolioApp';
 
 const usdHolding = buildHolding({ ticker: 'NVDA', exchange: 'NASDAQ', currency: 'USD' });
 const mixedPortfolio = buildPortfolio({ holdings: [buildHolding(), usdHolding] });

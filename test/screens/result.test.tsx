@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppError } from '@/domain/errors';
 import type { AppServices } from '@/lib/services';
 import { buildSucceededRun } from '../builders';
 import { buildResultFromPositions } from '../resultViews';
 import { seedRun } from '../seed';
 import { getAppFirestore, seedUser } from '../support/emulators';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 async function openResult(subpath = '', options: Parameters<typeof renderApp>[0] = {}) {
@@ -37,10 +38,6 @@ function interceptFirstLoad(respond: () => Promise<never>) {
       },
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Result', () => {

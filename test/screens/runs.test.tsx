@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { PRESETS } from '@/domain/scenario/scenario';
-import { buildHolding, buildPortfolio, buildResult, buildSucceededRun } from '../builders';
-import { buildUnfinishedRun } from '../runBuilders';
 import {
-  enterScenario,
-  pressButton,
-  renderScenarioApp,
-  selectOption,
-} from '../support/renderScenarioApp';
+  buildHolding,
+  buildPortfolio,
+  buildResult,
+  buildSucceededRun,
+  buildUnfinishedRun,
+} from '../builders';
+import { pressButton, pressControl } from '../support/interactions';
+import { enterScenario, renderScenarioApp } from '../support/renderScenarioApp';
 
 const TYPED_TEXT = 'Iron ore falls by a third.';
 const RESULT_HEADING = 'What the AI assumed';
@@ -153,7 +154,7 @@ describe('Scenarios', () => {
     });
     await pressButton('Run again: Rate spike');
     await pressButton('Portfolio, Long term');
-    await selectOption('Banks');
+    await pressControl('radio', 'Banks');
     await screen.findByRole('button', { name: 'Portfolio, Banks' });
     await pressButton('Analyse');
 

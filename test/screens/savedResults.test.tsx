@@ -3,17 +3,13 @@ import { getRootCollection } from '@/functions/src/collections';
 import { buildSucceededRun } from '../builders';
 import { seedRun } from '../seed';
 import { getAppFirestore } from '../support/emulators';
-import { pressButton } from '../support/portfolioApp';
+import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import {
   buildTitledResult,
   seedUserWithLink,
   seedUserWithSavedResults,
 } from '../support/savedResultFixtures';
-
-async function pressChoice(role: 'checkbox' | 'radio', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openSavedTab(...titles: string[]) {
   const user = await seedUserWithSavedResults(...titles.map((title) => buildTitledResult(title)));
@@ -55,7 +51,7 @@ describe('Saved', () => {
     await openSavedTab('A', 'B', 'C', 'D', 'E');
     await pressButton('Select results to compare');
 
-    for (const name of [/^A,/, /^B,/, /^C,/, /^D,/]) await pressChoice('checkbox', name);
+    for (const name of [/^A,/, /^B,/, /^C,/, /^D,/]) await pressControl('checkbox', name);
 
     expect(screen.getByRole('checkbox', { name: /^E,/ })).toBeDisabled();
   });
@@ -94,7 +90,7 @@ describe('the actions of a result', () => {
     await seedRun(getAppFirestore(), user.id, buildSucceededRun(otherResult));
 
     await pressButton('Compare');
-    await pressChoice('checkbox', /^Rate cut/);
+    await pressControl('checkbox', /^Rate cut/);
     await pressButton('Compare 2 results');
 
     expect(await screen.findByLabelText('Overall, Rate cut: +5.0%')).toBeOnTheScreen();
@@ -118,7 +114,7 @@ describe('the actions of a result', () => {
     await pressButton('More actions');
     await pressButton('Report this result');
 
-    await pressChoice('radio', 'Wrong or misleading');
+    await pressControl('radio', 'Wrong or misleading');
     await pressButton('Send report');
 
     await screen.findByText('Report sent. Thank you.');

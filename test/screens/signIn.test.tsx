@@ -2,6 +2,7 @@ import { act, screen, userEvent } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 import { AppError, type ErrorCode } from '@/domain/errors';
 import type { AppServices } from '@/lib/services';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { createClientHeaders, createEmail, readSignInCode } from '../support/signIn';
 
@@ -17,10 +18,6 @@ async function openSignIn() {
       nodeRuntime.fetch(url, { ...options, headers: { ...options?.headers, ...clientHeaders } }),
     );
   return { app: await renderApp({ hasAcceptedDisclaimer: true }), email: createEmail() };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitEmail(email: string) {

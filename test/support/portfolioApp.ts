@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { screen, userEvent } from 'expo-router/testing-library';
 import type { Plan } from '@/domain/account/account';
 import type { FxRates } from '@/domain/fx';
 import { portfolioSchema, type Portfolio } from '@/domain/portfolio/portfolio';
@@ -62,15 +61,4 @@ export async function renderPortfolioApp({
       return portfolioSchema.parse((await reference.get()).data()).holdings;
     },
   });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-/** Replaces the text of each field, by label. */
-export async function fillFields(textsByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), text);
-  }
 }

@@ -1,4 +1,3 @@
-import { screen, userEvent } from 'expo-router/testing-library';
 import type { UserRecord } from '@/domain/account/account';
 import type { CallableName } from '@/domain/api/contracts';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
@@ -9,6 +8,7 @@ import { buildPortfolio } from '../builders';
 import { seedPortfolio, seedRun } from '../seed';
 import { getAppFirestore, seedUser } from './emulators';
 import { rejectWith } from './fakeRunApi';
+import { fillFields } from './interactions';
 import { renderApp } from './renderApp';
 
 interface ScenarioAppOptions {
@@ -67,14 +67,6 @@ export async function renderScenarioApp({
   };
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function selectOption(name: string) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function enterScenario(text: string) {
-  await userEvent.paste(await screen.findByLabelText('Scenario'), text);
+export function enterScenario(text: string) {
+  return fillFields({ Scenario: text });
 }
