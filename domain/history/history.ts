@@ -22,7 +22,7 @@ export interface Allocation {
   cashPct?: DecimalString;
 }
 
-export interface CoveredHolding extends BenchmarkedHolding {
+interface ExposureChange {
   benchmark: Series;
   benchmarkChangePct: DecimalString;
   /** Null when the table lacks the exposure currency or the base currency. */
@@ -30,6 +30,8 @@ export interface CoveredHolding extends BenchmarkedHolding {
   /** The two changes compounded. */
   pctChange: DecimalString;
 }
+
+export type CoveredHolding = BenchmarkedHolding & ExposureChange;
 
 export interface HistoricalReturn {
   episode: Episode;
@@ -69,22 +71,36 @@ function calculateCurrencyChangePct(
   return calculateChangePct(baseUsdIndex, usdIndex);
 }
 
-function measureHolding(
-  holding: BenchmarkedHolding,
+function measureExposure(
+  { benchmarkId, exposureCurrency }: BenchmarkedHolding,
   episode: Episode,
   baseCurrency: string,
-): CoveredHolding | null {
-  const benchmark = findBenchmark(holding.benchmarkId);
-  const benchmarkChangePct = getSeriesChange(episode, holding.benchmarkId);
+): ExposureChange | null {
+  const benchmark = findBenchmark(benchmarkId);
+  const benchmarkChangePct = getSeriesChange(episode, benchmarkId);
   if (!benchmark || benchmarkChangePct === null) return null;
 
-  const { exposureCurrency } = holding;
   const currencyChangePct = calculateCurrencyChangePct(episode, exposureCurrency, baseCurrency);
   const pctChange =
     currencyChangePct === null
       ? benchmarkChangePct
       : compoundChanges(benchmarkChangePct, currencyChangePct);
-  return { ...holding, benchmark, benchmarkChangePct, currencyChangePct, pctChange };
+  return { benchmark, benchmarkChangePct, currencyChangePct, pctChange };
+}
+
+/** Decimal division is slow on Hermes, so each benchmark and currency pair is measured once. */
+function measureHoldings(
+  holdings: readonly BenchmarkedHolding[],
+  episode: Episode,
+  baseCurrency: string,
+): (CoveredHolding | null)[] {
+  const changesByExposure = new Map<string, ExposureChange | null>();
+  return holdings.map((holding) => {
+    const key = `${holding.benchmarkId}:${holding.exposureCurrency}`;
+    const change = changesByExposure.get(key) ?? measureExposure(holding, episode, baseCurrency);
+    changesByExposure.set(key, change);
+    return change && { ...holding, ...change };
+  });
 }
 
 function sumWeights(holdings: readonly BenchmarkedHolding[]): Decimal {
@@ -99,7 +115,7 @@ export function calculateHistoricalReturn(
   { baseCurrency, holdings, cashPct = '0' }: Allocation,
   episode: Episode,
 ): HistoricalReturn {
-  const measurements = holdings.map((holding) => measureHolding(holding, episode, baseCurrency));
+  const measurements = measureHoldings(holdings, episode, baseCurrency);
   const coveredHoldings = measurements.filter((measurement) => measurement !== null);
   const omittedHoldings = holdings.filter((_, index) => measurements[index] === null);
 

@@ -32,7 +32,8 @@ export function calculateEffectPct({ weightPct, pctChange }: WeightedChange): De
  * which could otherwise move an exact half to the wrong side on display.
  */
 export function calculateOverallPct(changes: readonly WeightedChange[]): DecimalString {
-  return sumDecimals(changes.map(calculateEffectPct)).round(20).toFixed();
+  const products = changes.map(({ weightPct, pctChange }) => Decimal(weightPct).times(pctChange));
+  return sumDecimals(products).div(100).round(20).toFixed();
 }
 
 /** Computes a result's totals from its own snapshots and per-holding changes. */
