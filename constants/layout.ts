@@ -7,3 +7,6 @@ export const radii = { badge: 8, input: 12, tile: 12, button: 14, card: 20, pill
 export const sizes = { button: 54, input: 52, touchTarget: 44, tile: 44, smallTile: 40 } as const;
 
 export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 } as const;
+
+/** A list's `windowSize`: two screens of rows stay mounted on each side of the visible one. */
+export const LIST_WINDOW_SIZE = 5;

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { spacing } from '@/constants/layout';
+import { LIST_WINDOW_SIZE, spacing } from '@/constants/layout';
 import { listHoldingCurrencies } from '@/domain/portfolio/currencyOptions';
 import type { ParsedImport } from '@/domain/import/parseImport';
 import type { PreviewRow } from '@/domain/import/preview';
@@ -71,6 +71,7 @@ export function PreviewStep({
         data={rows}
         keyExtractor={({ line }) => String(line)}
         keyboardShouldPersistTaps="handled"
+        windowSize={LIST_WINDOW_SIZE}
         indicatorStyle="white"
         contentContainerStyle={screenStyles.content}
         ListHeaderComponent={

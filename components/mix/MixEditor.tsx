@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { Screen } from '@/components/ui/Screen';
 import { screenStyles } from '@/components/ui/screenStyles';
-import { SCREEN_GUTTER, spacing } from '@/constants/layout';
+import { LIST_WINDOW_SIZE, SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { describeHistoryMethod, NO_SIMILAR_EPISODE_NOTE } from '@/domain/history/historyText';
 import { createMix, hasCash, setMixWeight } from '@/domain/result/mix';
 import { calculateMixOutcomes, selectMixReturns } from '@/domain/result/mixOutcome';
@@ -50,8 +50,8 @@ export function MixEditor({ view }: MixEditorProps): ReactElement {
     >
       <FlatList
         data={mix.holdings}
+        windowSize={LIST_WINDOW_SIZE}
         indicatorStyle="white"
-        windowSize={5}
         contentContainerStyle={screenStyles.content}
         renderItem={({ item, index }) => (
           <MixRow

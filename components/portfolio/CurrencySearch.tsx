@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
+import { LIST_WINDOW_SIZE } from '@/constants/layout';
 import { searchCurrencies } from '@/domain/portfolio/currencyOptions';
 import { CurrencyRow } from './CurrencyRow';
 
@@ -43,6 +44,7 @@ export function CurrencySearch({
         keyExtractor={(currency) => currency}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        windowSize={LIST_WINDOW_SIZE}
         indicatorStyle="white"
         // The list shrinks to the sheet's limit, so the search field stays put as matches change.
         style={{ height: windowHeight }}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
+import { LIST_WINDOW_SIZE } from '@/constants/layout';
 import type { ResultSummary } from '@/domain/result/savedResult';
 import { formatDate } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
@@ -35,6 +36,7 @@ export function ResultSummaryList<Summary extends ResultSummary>({
     <FlatList
       data={summaries}
       keyExtractor={({ runId }) => runId}
+      windowSize={LIST_WINDOW_SIZE}
       indicatorStyle="white"
       renderItem={({ item, index }) => {
         const date = describeDate?.(item) ?? formatDate(item.analysedAt, locale, now);
