@@ -1,9 +1,16 @@
+import { randomBytes } from 'node:crypto';
 import type { Firestore } from 'firebase-admin/firestore';
 import { userRecordSchema } from '@/domain/account/account';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import type { ScenarioResult } from '@/domain/result/result';
+import { createResultSummary } from '@/domain/result/savedResult';
+import { SHARE_TOKEN_LENGTH } from '@/domain/result/shareLink';
 import type { Run } from '@/domain/scenario/run';
-import { getUserCollection, getUserReference } from '@/functions/src/collections';
+import {
+  getRootCollection,
+  getUserCollection,
+  getUserReference,
+} from '@/functions/src/collections';
 import { buildSavedResult, buildSucceededRun } from './builders';
 
 export async function seedPortfolio(firestore: Firestore, userId: string, portfolio: Portfolio) {
@@ -42,4 +49,14 @@ export async function seedSavedResults(
     });
   }
   await batch.update(userReference, { revision, savedResultsRevision: revision }).commit();
+}
+
+/** Stores an active link to `result`, and returns its token. */
+export async function seedShareLink(firestore: Firestore, userId: string, result: ScenarioResult) {
+  const token = randomBytes(SHARE_TOKEN_LENGTH / 2).toString('hex');
+  const link = { ...createResultSummary(result), token, createdAt: result.createdAt };
+  await getRootCollection(firestore, 'shareLinks')
+    .doc(token)
+    .set({ schemaVersion: 1, ...link, userId, revoked: false });
+  return token;
 }

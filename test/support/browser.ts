@@ -1,24 +1,11 @@
 import path from 'node:path';
-import { chromium, type Browser, type Page, type ViewportSize } from 'playwright-core';
+import type { Browser, Page, ViewportSize } from 'playwright-core';
 import { DEFAULT_MODES, MODES_STORAGE_KEY, type Modes } from '@/dev/controls/modes';
 import { DEV_PROJECT_ID } from '@/dev/project';
 import { requireVariable } from '@/functions/src/environment';
-import { requireProgram } from '@/scripts/stack/prerequisites';
 import { ROOT_DIRECTORY } from '@/scripts/stack/settings';
+import { launchChromium, openPhonePage, seedLocalStorage } from './chromium';
 import { buildStorageEntries, createCustomToken, type LaunchOptions } from './emulators';
-
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-const ACTION_TIMEOUT_MS = 30_000;
-const NAVIGATION_TIMEOUT_MS = 90_000;
-
-const CHROMIUM_FLAGS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-sync',
-  '--disable-quic',
-  // Phones position glyphs without hinting.
-  '--font-render-hinting=none',
-];
 
 let browserPromise: Promise<Browser> | undefined;
 
@@ -29,24 +16,10 @@ afterEach(async () => {
 
 afterAll(async () => (await browserPromise)?.close());
 
-/** Opens a blank, phone-sized page with storage of its own. It closes when the test ends. */
-export async function openPage(viewport: ViewportSize = PHONE_VIEWPORT): Promise<Page> {
-  browserPromise ??= chromium.launch({
-    executablePath: requireProgram('chromium'),
-    args: CHROMIUM_FLAGS,
-    env: { ...process.env, FONTCONFIG_FILE: path.join(__dirname, 'fonts.conf') },
-  });
-  const browser = await browserPromise;
-  const context = await browser.newContext({
-    viewport,
-    deviceScaleFactor: 2,
-    colorScheme: 'dark',
-    locale: 'en-AU',
-    timezoneId: 'Australia/Sydney',
-  });
-  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  context.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
-  return context.newPage();
+/** Opens a blank page that closes when the test ends. */
+export async function openPage(viewport?: ViewportSize): Promise<Page> {
+  browserPromise ??= launchChromium();
+  return openPhonePage(await browserPromise, viewport);
 }
 
 interface OpenAppOptions extends LaunchOptions {
@@ -65,13 +38,7 @@ export async function openApp(options: OpenAppOptions = {}) {
   const page = await openPage(options.viewport);
   await options.preparePage?.(page);
   const modesEntry = [MODES_STORAGE_KEY, JSON.stringify({ ...DEFAULT_MODES, ...options.modes })];
-  const storageEntries = [...buildStorageEntries(options), modesEntry];
-  // Init scripts also run on a reload, which must keep what the app has stored since.
-  await page.addInitScript(`if (localStorage.length === 0) {
-    for (const [key, value] of ${JSON.stringify(storageEntries)}) {
-      localStorage.setItem(key, value);
-    }
-  }`);
+  await seedLocalStorage(page, [...buildStorageEntries(options), modesEntry]);
   await page.goto(url.href);
   return page;
 }

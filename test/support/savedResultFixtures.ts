@@ -1,8 +1,4 @@
-import { randomBytes } from 'node:crypto';
 import type { ScenarioResult } from '@/domain/result/result';
-import { createResultSummary } from '@/domain/result/savedResult';
-import { SHARE_TOKEN_LENGTH } from '@/domain/result/shareLink';
-import { getRootCollection } from '@/functions/src/collections';
 import {
   buildAssumptions,
   buildHolding,
@@ -10,7 +6,7 @@ import {
   buildProjection,
   buildResult,
 } from '../builders';
-import { seedSavedResults } from '../seed';
+import { seedSavedResults, seedShareLink } from '../seed';
 import { getAppFirestore, seedUser } from './emulators';
 
 /** Builds a result of equally weighted ASX holdings from their projected changes. */
@@ -39,16 +35,5 @@ export async function seedUserWithSavedResults(...results: ScenarioResult[]) {
 /** Creates an account that has saved and shared `result`. */
 export async function seedUserWithLink(result = buildTitledResult('Recession')) {
   const user = await seedUserWithSavedResults(result);
-  const token = randomBytes(SHARE_TOKEN_LENGTH / 2).toString('hex');
-  await getRootCollection(getAppFirestore(), 'shareLinks')
-    .doc(token)
-    .set({
-      schemaVersion: 1,
-      ...createResultSummary(result),
-      token,
-      createdAt: result.createdAt,
-      userId: user.id,
-      revoked: false,
-    });
-  return { user, token };
+  return { user, token: await seedShareLink(getAppFirestore(), user.id, result) };
 }
