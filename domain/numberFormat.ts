@@ -14,7 +14,9 @@ export function getSeparators(locale: string): Separators {
   let separators = separatorsByLocale.get(locale);
   if (!separators) {
     const sample = new Intl.NumberFormat(locale).format(11111.1);
-    separators = { decimal: sample.includes(',1', 5) ? ',' : '.', group: sample.charAt(2) };
+    // A locale may have no grouping (`en-US-posix`) or other digits (`ar-EG`).
+    const [, group = ',', decimal] = /^11(\D)111(\D)1$/.exec(sample) ?? [];
+    separators = { decimal: decimal === ',' ? ',' : '.', group };
     separatorsByLocale.set(locale, separators);
   }
   return separators;

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { selectLocale } from '@/domain/locale';
 import { createDeviceConnectivity } from './connectivity';
 import { deviceSharing } from './deviceSharing';
 import { deviceFilePicker } from './filePicker';
@@ -16,7 +17,7 @@ export function createDeviceServices(): DeviceServices {
     connectivity: createDeviceConnectivity(),
     sharing: deviceSharing,
     filePicker: deviceFilePicker,
-    locale: getLocales()[0].languageTag,
+    locale: selectLocale(getLocales()[0]),
     createId: randomUUID,
     subscribeToForeground,
   };
