@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
+import { useErrorReporter } from './useErrorReporter';
 import { useServices } from './useServices';
 
 export type AsyncValue<T> =
@@ -12,6 +13,7 @@ const LOADING = { status: 'loading' } as const;
 /** Calls `load`, which must be memoised, and repeats a failed call when the device reconnects. */
 export function useAsyncValue<T>(load: () => Promise<T>): AsyncValue<T> {
   const { connectivity } = useServices();
+  const reportError = useErrorReporter();
   const [settled, setSettled] = useState<{ load: typeof load; state: AsyncValue<T> } | null>(null);
   const state = settled?.load === load ? settled.state : LOADING;
   const retry = useCallback((): void => setSettled(null), []);
@@ -22,13 +24,16 @@ export function useAsyncValue<T>(load: () => Promise<T>): AsyncValue<T> {
     void load()
       .then(
         (value): AsyncValue<T> => ({ status: 'ready', value }),
-        (error): AsyncValue<T> => ({ status: 'failed', errorCode: getErrorCode(error), retry }),
+        (error): AsyncValue<T> => {
+          reportError(error);
+          return { status: 'failed', errorCode: getErrorCode(error), retry };
+        },
       )
       .then((settledState) => isCurrent && setSettled({ load, state: settledState }));
     return () => {
       isCurrent = false;
     };
-  }, [load, retry, state.status]);
+  }, [load, reportError, retry, state.status]);
 
   useEffect(() => {
     if (state.status !== 'failed') return;

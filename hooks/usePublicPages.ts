@@ -1,4 +1,5 @@
 import { openURL } from 'expo-linking';
+import { useErrorToast } from './useErrorToast';
 import { useServices } from './useServices';
 
 interface PublicPages {
@@ -8,8 +9,9 @@ interface PublicPages {
 
 export function usePublicPages(): PublicPages {
   const { publicBaseUrl } = useServices().config;
+  const showErrorToast = useErrorToast();
   return {
-    openTerms: () => void openURL(`${publicBaseUrl}/terms`),
-    openPrivacy: () => void openURL(`${publicBaseUrl}/privacy`),
+    openTerms: () => void openURL(`${publicBaseUrl}/terms`).catch(showErrorToast),
+    openPrivacy: () => void openURL(`${publicBaseUrl}/privacy`).catch(showErrorToast),
   };
 }

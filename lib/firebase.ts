@@ -9,15 +9,24 @@ import {
   type CallableName,
   type CallableOutput,
 } from '@/domain/api/contracts';
-import { AppError, errorCodeSchema } from '@/domain/errors';
+import { AppError, errorCodeSchema, type ErrorCode } from '@/domain/errors';
 import type { Api, Session } from './services';
 
-const errorDetailsSchema = z.object({ code: errorCodeSchema });
+/** A newer server can send a code that this version of the app lacks. */
+const errorDetailsSchema = z.object({ code: errorCodeSchema.catch('internal') });
 
-/** Every error that our functions throw has `details`, so one without them never reached us. */
+/**
+ * Our handlers put the code in `details`. An error without them comes from the platform's check of
+ * the ID token, or means that no response from a handler arrived.
+ */
+function getCallErrorCode(error: unknown): ErrorCode {
+  if (!(error instanceof FunctionsError)) return 'network';
+  const platformCode = error.code === 'functions/unauthenticated' ? 'unauthenticated' : 'network';
+  return errorDetailsSchema.safeParse(error.details).data?.code ?? platformCode;
+}
+
 function convertCallError(name: CallableName, error: unknown): AppError {
-  const details = error instanceof FunctionsError ? error.details : undefined;
-  const code = errorDetailsSchema.safeParse(details).data?.code ?? 'network';
+  const code = getCallErrorCode(error);
   return new AppError(code, `Callable ${name} failed with code ${code}`, { cause: error });
 }
 

@@ -21,7 +21,10 @@ export function readReleaseConfig(): { firebase: FirebaseOptions; app: AppConfig
       ),
     },
     app: {
-      publicBaseUrl: requireVariable('EXPO_PUBLIC_BASE_URL', process.env.EXPO_PUBLIC_BASE_URL),
+      publicBaseUrl: requireVariable(
+        'EXPO_PUBLIC_BASE_URL',
+        process.env.EXPO_PUBLIC_BASE_URL,
+      ).replace(/\/+$/, ''),
       aiProviderName: requireVariable(
         'EXPO_PUBLIC_AI_PROVIDER_NAME',
         process.env.EXPO_PUBLIC_AI_PROVIDER_NAME,
