@@ -89,6 +89,18 @@ it('fetches once for two simultaneous demands', async () => {
   expect(call).toHaveBeenCalledTimes(1);
 });
 
+it('fetches again when the device reconnects during a fetch that then fails', async () => {
+  const { store, call, setOnline } = await launchStore('offline');
+  call.mockResolvedValue({ fxRates }).mockImplementationOnce(async () => {
+    setOnline(false);
+    setOnline(true);
+    throw new AppError('network', 'No connection');
+  });
+  await store.getState().refresh();
+  await flushPromises();
+  expect(store.getState().status).toBe('fresh');
+});
+
 it('recovers when the device reconnects', async () => {
   const { store, call, setOnline } = await launchStore('offline');
   setOnline(false);

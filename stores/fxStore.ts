@@ -3,9 +3,9 @@ import { createStore, type StoreApi } from 'zustand';
 import { fxRatesSchema, isFxStale, type FxRates } from '@/domain/fx';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
-import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
 import type { SyncStore } from './sync/syncState';
+import { coalesceCalls } from './taskQueue';
 import type { UserScope } from './userScope';
 
 export const FX_STORAGE_KEY = 'fx';
@@ -36,11 +36,11 @@ function getStatus(fxRates: FxRates | null, hasFailed: boolean, now: Date): FxSt
 
 /** Creates the store of exchange rates. Their age is measured with the server time of `sync`. */
 export function createFxStore(scope: UserScope, sync: SyncStore): FxStore {
-  const { services, storage, signal } = scope;
+  const { api, storage, signal, reportError } = scope;
   const { getServerTime } = sync.getState();
+  const refresh = coalesceCalls(runRefresh);
   const store = createStore<FxState>(() => ({ fxRates: null, status: 'loading', refresh }));
   let hasRefreshFailed = false;
-  let activeRefresh: Promise<void> | null = null;
 
   function setRates(fxRates: FxRates | null): void {
     store.setState({ fxRates, status: getStatus(fxRates, hasRefreshFailed, getServerTime()) });
@@ -52,9 +52,9 @@ export function createFxStore(scope: UserScope, sync: SyncStore): FxStore {
 
   async function fetchRates(): Promise<FxRates | null> {
     try {
-      return (await services.api.call('getFxRates', {})).fxRates;
+      return (await api.call('getFxRates', {})).fxRates;
     } catch (error) {
-      reportUnexpectedError(services.crashReporter, error);
+      reportError(error);
       return null;
     }
   }
@@ -62,21 +62,13 @@ export function createFxStore(scope: UserScope, sync: SyncStore): FxStore {
   async function runRefresh(): Promise<void> {
     await hydration;
     const fxRates = await fetchRates();
-    if (signal.aborted) return;
     hasRefreshFailed = isRefreshDue(fxRates, getServerTime());
     setRates(fxRates ?? store.getState().fxRates);
     if (fxRates) await writeCachedJson(storage, FX_STORAGE_KEY, { schemaVersion: 1, fxRates });
   }
 
-  function refresh(): Promise<void> {
-    activeRefresh ??= runRefresh().finally(() => {
-      activeRefresh = null;
-    });
-    return activeRefresh;
-  }
-
   function refreshIfDue(): void {
-    if (!signal.aborted && isRefreshDue(store.getState().fxRates, getServerTime())) void refresh();
+    if (isRefreshDue(store.getState().fxRates, getServerTime())) void refresh();
   }
 
   // A sync can correct the clock offset, and with it the age of the rates.

@@ -1,7 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { Receipt } from '@/domain/account/billing';
-import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
-import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
+import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
 import type { SyncStore } from './sync/syncState';
 import type { UserScope } from './userScope';
@@ -24,7 +23,8 @@ const REFUSAL_CODES: readonly ErrorCode[] = ['receipt_invalid', 'receipt_other_a
  * neither an interrupted verification nor a purchase that completes later is lost.
  */
 export function createPurchaseStore(scope: UserScope, sync: SyncStore): PurchaseStore {
-  const { api, billing, crashReporter } = scope.services;
+  const { api, reportError } = scope;
+  const { billing } = scope.services;
   const store = createStore<PurchaseState>(() => ({
     unverifiedReceipt: null,
     submitReceipt,
@@ -33,8 +33,6 @@ export function createPurchaseStore(scope: UserScope, sync: SyncStore): Purchase
   let acceptedToken: string | null = null;
 
   async function submitReceipt(receipt: Receipt): Promise<void> {
-    // After a sign-out, the call would carry the next user's ID token.
-    if (scope.signal.aborted) throw new AppError('unauthenticated', 'The session has ended');
     try {
       const { account } = await api.call('verifyPurchase', { receipt });
       sync.getState().applyAccount(account);
@@ -58,7 +56,7 @@ export function createPurchaseStore(scope: UserScope, sync: SyncStore): Purchase
       const receipt = await billing.currentEntitlement();
       if (receipt && receipt.token !== acceptedToken) await submitReceipt(receipt);
     } catch (error) {
-      reportUnexpectedError(crashReporter, error);
+      reportError(error);
     }
   }
 

@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand';
 import { timestampSchema } from '@/domain/time';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
 import type { AppServices } from '@/lib/services';
+import { removeOtherUsersKeys } from '@/lib/userStorage';
+import { QUEUE_KEY_PREFIX } from './sync/queueStorage';
 
 export const SESSION_STORAGE_KEY = 'session';
 
@@ -25,13 +27,27 @@ export type SessionStore = StoreApi<SessionState>;
  * Firebase Auth contacts its server before it reports the restored user. The last user's id is
  * therefore stored here too, so that the app opens to cached data without waiting for the network.
  */
-export function createSessionStore({ storage, session }: AppServices): SessionStore {
+export function createSessionStore({
+  storage,
+  session,
+  crashReporter,
+}: Pick<AppServices, 'storage' | 'session' | 'crashReporter'>): SessionStore {
   const store = createStore<SessionState>((set) => ({
     isHydrated: false,
     disclaimerAcceptedAt: null,
     userId: null,
     acceptDisclaimer: () => set({ disclaimerAcceptedAt: new Date().toISOString() }),
   }));
+
+  /**
+   * Auth can end a session without a sign-out, which leaves that user's keys. Their cache is removed
+   * when another user signs in. Their unsent edits stay, and are sent if they sign in again.
+   */
+  function handleUserChange(userId: string | null): void {
+    store.setState({ userId });
+    if (userId === null) return;
+    removeOtherUsersKeys(storage, userId, QUEUE_KEY_PREFIX).catch(crashReporter.reportError);
+  }
 
   void readJson(storage, SESSION_STORAGE_KEY, storedSessionSchema).then(({ value }) => {
     store.setState({
@@ -43,7 +59,7 @@ export function createSessionStore({ storage, session }: AppServices): SessionSt
       const storedSession = { schemaVersion: 1, disclaimerAcceptedAt, userId };
       void writeCachedJson(storage, SESSION_STORAGE_KEY, storedSession);
     });
-    session.subscribe((userId) => store.setState({ userId }));
+    session.subscribe(handleUserChange);
   });
 
   return store;

@@ -1,5 +1,4 @@
-import type { AppServices, KeyValueStorage } from '@/lib/services';
-import { createUserStorage } from '@/lib/userStorage';
+import type { AppServices } from '@/lib/services';
 import { createFxStore, type FxStore } from './fxStore';
 import { createPurchaseStore, type PurchaseStore } from './purchaseStore';
 import { createResultsStore, type ResultsStore } from './results/resultsStore';
@@ -7,11 +6,10 @@ import { createRunHistoryStore, type RunHistoryStore } from './runs/runHistorySt
 import { createRunStore, type RunStore } from './runs/runStore';
 import type { SyncStore } from './sync/syncState';
 import { createSyncStore } from './sync/syncStore';
-import type { UserScope } from './userScope';
+import { createUserScope } from './userScope';
 
 export interface UserStores {
   userId: string;
-  storage: KeyValueStorage;
   sync: SyncStore;
   fx: FxStore;
   purchases: PurchaseStore;
@@ -27,9 +25,8 @@ export interface UserStores {
 /** Creates and starts the stores of one signed-in user. */
 export function createUserStores(services: AppServices, userId: string): UserStores {
   const controller = new AbortController();
-  const { signal } = controller;
-  const storage = createUserStorage(services.storage, userId, signal);
-  const scope: UserScope = { services, userId, storage, signal };
+  const scope = createUserScope(services, userId, controller.signal);
+  const { storage } = scope;
 
   async function signOutAndClear(): Promise<void> {
     controller.abort();
@@ -49,7 +46,7 @@ export function createUserStores(services: AppServices, userId: string): UserSto
   }
 
   const sync = createSyncStore(scope, {
-    onAccountDeleted: () => void completeDeletion().catch(services.crashReporter.reportError),
+    onAccountDeleted: () => void completeDeletion().catch(scope.reportError),
     getDeviceTimeMs: () => Date.now(),
   });
 
@@ -66,7 +63,6 @@ export function createUserStores(services: AppServices, userId: string): UserSto
 
   return {
     userId,
-    storage: scope.storage,
     sync,
     fx: createFxStore(scope, sync),
     purchases: createPurchaseStore(scope, sync),

@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@/lib/services';
 
 export const MAX_RECENT_RESULT_COUNT = 20;
 
-const RESULT_KEY_PREFIX = 'result/';
+export const RESULT_KEY_PREFIX = 'result/';
 const RECENT_RESULTS_KEY = 'recentResults';
 
 const recentResultsSchema = z.object({ schemaVersion: z.literal(1), runIds: z.array(z.string()) });

@@ -1,13 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { CallableOutput } from '@/domain/api/contracts';
 import { MAX_RESULT_BATCH_SIZE } from '@/domain/api/results';
-import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
+import { AppError, type ErrorCode } from '@/domain/errors';
 import type { ScenarioResult } from '@/domain/result/result';
 import { applySavedResultChanges, type SavedResultChange } from '@/domain/result/savedResult';
-import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
-import { subscribeToRefreshTriggers } from '../refreshTriggers';
 import type { SyncState } from '../sync/syncState';
-import { createTaskQueue } from '../sync/taskQueue';
+import { createSyncScheduler } from '../syncScheduler';
 import type { UserScope } from '../userScope';
 import { createResultCache } from './resultCache';
 import { createSavedIndexStorage, type SavedIndex } from './savedIndexStorage';
@@ -37,14 +35,15 @@ type AccountState = Pick<SyncState, 'account' | 'applyAccount'>;
 type AccountStore = Pick<StoreApi<AccountState>, 'getState' | 'subscribe'>;
 
 export function createResultsStore(scope: UserScope, accountStore: AccountStore): ResultsStore {
-  const { services, storage, signal } = scope;
-  const { api, crashReporter } = services;
+  const { api, storage, signal, reportError } = scope;
   const cache = createResultCache(storage);
   const indexStorage = createSavedIndexStorage(storage);
   const hydration = indexStorage
     .read()
     .then((index) => store.setState({ ...index, isHydrated: true }));
-  const syncQueue = createTaskQueue();
+  const scheduler = createSyncScheduler(scope, runSync, (syncErrorCode) =>
+    store.setState({ syncErrorCode }),
+  );
 
   async function applyChanges(changes: SavedResultChange[], revision: number): Promise<void> {
     const savedResults = applySavedResultChanges(store.getState().savedResults, changes);
@@ -65,7 +64,7 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
   async function pullChanges(): Promise<void> {
     const serverRevision = accountStore.getState().account?.savedResultsRevision ?? 0;
     let hasMore = serverRevision > store.getState().revision;
-    while (hasMore && !signal.aborted) {
+    while (hasMore) {
       const sinceRevision = store.getState().revision;
       const page = await api.call('pullSavedResults', { sinceRevision });
       await applyChanges(page.changes, page.changes.at(-1)?.revision ?? sinceRevision);
@@ -76,7 +75,7 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
   async function pruneCache(): Promise<void> {
     await hydration;
     const savedRunIds = new Set(store.getState().savedResults.map(({ runId }) => runId));
-    await cache.prune(savedRunIds).catch(crashReporter.reportError);
+    await cache.prune(savedRunIds).catch(reportError);
   }
 
   async function downloadMissingResults(): Promise<void> {
@@ -84,7 +83,7 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
     const savedRunIds = store.getState().savedResults.map(({ runId }) => runId);
     const missingRunIds = savedRunIds.filter((runId) => !cachedRunIds.has(runId));
 
-    while (missingRunIds.length > 0 && !signal.aborted) {
+    while (missingRunIds.length > 0) {
       const runIds = missingRunIds.splice(0, MAX_RESULT_BATCH_SIZE);
       const { results } = await api.call('getResults', { runIds });
       const writeOutcomes = await Promise.all(results.map(cache.write));
@@ -96,19 +95,10 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
 
   async function runSync(): Promise<void> {
     await hydration;
-    try {
-      await pullChanges();
-      await pruneCache();
-      await downloadMissingResults();
-      store.setState({ syncErrorCode: null });
-    } catch (error) {
-      store.setState({ syncErrorCode: getErrorCode(error) });
-      reportUnexpectedError(crashReporter, error);
-    }
-  }
-
-  function synchronise(): Promise<void> {
-    return syncQueue.enqueue(runSync);
+    await pullChanges();
+    await pruneCache();
+    await downloadMissingResults();
+    store.setState({ syncErrorCode: null });
   }
 
   async function cacheResult(result: ScenarioResult): Promise<void> {
@@ -137,7 +127,7 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
     getLoadedResult: cache.peek,
     loadResult,
     cacheResult,
-    synchronise,
+    synchronise: scheduler.synchroniseInBackground,
     saveResult: (runId, name) => api.call('saveResult', { runId, name }).then(applyOwnChange),
     renameSavedResult: (runId, name) =>
       api.call('renameSavedResult', { runId, name }).then(applyOwnChange),
@@ -145,10 +135,9 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
   }));
 
   const unsubscribe = accountStore.subscribe((state, previousState) => {
-    if (state.account !== previousState.account) void synchronise();
+    if (state.account !== previousState.account) void scheduler.synchroniseInBackground();
   });
   signal.addEventListener('abort', unsubscribe);
-  subscribeToRefreshTriggers(scope, () => void synchronise());
 
   return store;
 }

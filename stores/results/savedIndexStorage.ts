@@ -2,18 +2,23 @@ import { z } from 'zod';
 import { compareByRecency, savedResultSchema, type SavedResult } from '@/domain/result/savedResult';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
 import type { KeyValueStorage } from '@/lib/services';
-import { createTaskQueue } from '../sync/taskQueue';
+import { createTaskQueue } from '../taskQueue';
 
 /** Entries are sharded by the first digit of `runId`: Android cannot read a value over 2 MB. */
 const SHARD_IDS = [...'0123456789abcdef'];
 const SHARD_KEY_PREFIX = 'savedResults/';
-const REVISION_KEY = 'savedResultsRevision';
+const MANIFEST_KEY = 'savedIndex';
 
 const shardSchema = z.object({
   schemaVersion: z.literal(1),
   savedResults: z.array(savedResultSchema),
 });
-const revisionSchema = z.object({ schemaVersion: z.literal(1), revision: z.number().int() });
+const manifestSchema = z.object({
+  schemaVersion: z.literal(1),
+  revision: z.number().int(),
+  /** Reveals a missing shard, which an interrupted sign-out can leave. */
+  entryCount: z.number().int(),
+});
 
 export interface SavedIndex {
   /** Most recently saved first. */
@@ -45,23 +50,27 @@ export function createSavedIndexStorage(storage: KeyValueStorage): SavedIndexSto
       if (!(await writeCachedJson(storage, SHARD_KEY_PREFIX + shardId, shard))) return;
       dirtyShardIds.delete(shardId);
     }
-    await writeCachedJson(storage, REVISION_KEY, { schemaVersion: 1, revision: index.revision });
+    await writeCachedJson(storage, MANIFEST_KEY, {
+      schemaVersion: 1,
+      revision: index.revision,
+      entryCount: index.savedResults.length,
+    });
   }
 
   return {
     async read(): Promise<SavedIndex> {
-      const [storedRevision, ...shards] = await Promise.all([
-        readJson(storage, REVISION_KEY, revisionSchema),
+      const [{ value: manifest }, ...shards] = await Promise.all([
+        readJson(storage, MANIFEST_KEY, manifestSchema),
         ...SHARD_IDS.map((shardId) => readJson(storage, SHARD_KEY_PREFIX + shardId, shardSchema)),
       ]);
-      const hasUnreadableShard = shards.some(({ status }) => status === 'unreadable');
-      if (hasUnreadableShard) SHARD_IDS.forEach((shardId) => dirtyShardIds.add(shardId));
-      return {
-        savedResults: shards
-          .flatMap(({ value }) => value?.savedResults ?? [])
-          .sort(compareByRecency),
-        revision: hasUnreadableShard ? 0 : (storedRevision.value?.revision ?? 0),
-      };
+      const savedResults = shards
+        .flatMap(({ value }) => value?.savedResults ?? [])
+        .sort(compareByRecency);
+      SHARD_IDS.forEach((shardId, index) => {
+        if (shards[index]?.status === 'unreadable') dirtyShardIds.add(shardId);
+      });
+      const isComplete = dirtyShardIds.size === 0 && manifest?.entryCount === savedResults.length;
+      return { savedResults, revision: isComplete ? manifest.revision : 0 };
     },
 
     write: (index, changedRunIds) => writeQueue.enqueue(() => writeIndex(index, changedRunIds)),

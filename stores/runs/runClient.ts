@@ -2,7 +2,6 @@ import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import type { ScenarioResult } from '@/domain/result/result';
 import { RUN_TIMEOUT_MS, runSummarySchema, type Run } from '@/domain/scenario/run';
 import { applyRejection, applyServerState, type TrackedRun } from '@/domain/scenario/trackedRun';
-import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
 import type { SyncState } from '../sync/syncState';
 import type { UserScope } from '../userScope';
 
@@ -30,10 +29,9 @@ export interface RunClient {
 }
 
 export function createRunClient(
-  { services, signal }: UserScope,
+  { api, signal, reportError }: UserScope,
   { sync, cacheResult, getTrackedRun, updateRun }: RunClientOptions,
 ): RunClient {
-  const { api, crashReporter } = services;
   const pollTimers = new Map<string, ReturnType<typeof setTimeout>>();
   const submittingRunIds = new Set<string>();
 
@@ -91,7 +89,7 @@ export function createRunClient(
     try {
       await refreshRun(runId);
     } catch (error) {
-      reportUnexpectedError(crashReporter, error);
+      reportError(error);
       await countFailedCall(runId);
     }
     schedulePoll(runId);
@@ -122,7 +120,7 @@ export function createRunClient(
   }
 
   async function handleDeliveryError(runId: string, error: unknown): Promise<void> {
-    reportUnexpectedError(crashReporter, error);
+    reportError(error);
     const errorCode = getErrorCode(error);
     const { delivery } = getTrackedRun(runId);
     const isRejection =

@@ -4,8 +4,7 @@ import type { CallableOutput } from '@/domain/api/contracts';
 import { scenarioContracts } from '@/domain/api/scenarios';
 import { getErrorCode, type ErrorCode } from '@/domain/errors';
 import { readJson, writeCachedJson } from '@/lib/jsonStorage';
-import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
-import { createTaskQueue } from '../sync/taskQueue';
+import { coalesceCalls, createTaskQueue } from '../taskQueue';
 import type { UserScope } from '../userScope';
 
 const HISTORY_STORAGE_KEY = 'runHistory';
@@ -36,7 +35,7 @@ function replaceFirstPage(loaded: RunPage, firstPage: RunPage): RunPage {
 }
 
 /** Creates the store of the paged run history. Only its first page is cached on the device. */
-export function createRunHistoryStore({ services, storage, signal }: UserScope): RunHistoryStore {
+export function createRunHistoryStore({ api, storage, reportError }: UserScope): RunHistoryStore {
   const requestQueue = createTaskQueue();
   const store = createStore<RunHistoryState>(() => ({
     runs: [],
@@ -44,7 +43,7 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
     isLoaded: false,
     refreshErrorCode: null,
     nextPageStatus: 'idle',
-    refresh: () => requestQueue.enqueue(fetchFirstPage),
+    refresh: coalesceCalls(fetchFirstPage, requestQueue),
     loadNextPage,
   }));
 
@@ -54,9 +53,8 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
   }
 
   async function fetchFirstPage(): Promise<void> {
-    if (signal.aborted) return;
     try {
-      const page = await services.api.call('listRuns', { cursor: null });
+      const page = await api.call('listRuns', { cursor: null });
       store.setState((state) => ({
         ...replaceFirstPage(state, page),
         isLoaded: true,
@@ -64,7 +62,7 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
       }));
       await writeCachedJson(storage, HISTORY_STORAGE_KEY, { schemaVersion: 1, ...page });
     } catch (error) {
-      reportUnexpectedError(services.crashReporter, error);
+      reportError(error);
       store.setState({ refreshErrorCode: getErrorCode(error) });
     }
   }
@@ -72,7 +70,7 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
   async function fetchNextPage(): Promise<void> {
     const { runs, nextCursor } = store.getState();
     if (nextCursor === null) return;
-    const page = await services.api.call('listRuns', { cursor: nextCursor });
+    const page = await api.call('listRuns', { cursor: nextCursor });
     store.setState({ runs: [...runs, ...page.runs], nextCursor: page.nextCursor });
   }
 
@@ -84,7 +82,7 @@ export function createRunHistoryStore({ services, storage, signal }: UserScope):
       await requestQueue.enqueue(fetchNextPage);
       store.setState({ nextPageStatus: 'idle' });
     } catch (error) {
-      reportUnexpectedError(services.crashReporter, error);
+      reportError(error);
       store.setState({ nextPageStatus: 'failed' });
     }
   }

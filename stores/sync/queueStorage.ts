@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '@/lib/services';
 import { writeWithEviction } from './writeWithEviction';
 
 /** Each entry has a key of its own, so that a corrupt one affects no other. */
-const QUEUE_KEY_PREFIX = 'queue/';
+export const QUEUE_KEY_PREFIX = 'queue/';
 
 export interface StoredQueue {
   /** Pending and rejected entries, in the order in which they were made. */

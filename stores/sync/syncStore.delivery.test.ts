@@ -152,8 +152,14 @@ describe('failures', () => {
     expect(device.call).toHaveBeenCalledTimes(5);
   });
 
-  it.each(['offline', 'unauthenticated'] as const)('does not retry while %s', async (network) => {
-    const device = await launchDevice(createMemorySyncServer(), { network });
+  it('retries after a failed token refresh', async () => {
+    const device = await launchDevice(createMemorySyncServer(), { network: 'unauthenticated' });
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(device.call).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not retry while offline', async () => {
+    const device = await launchDevice(createMemorySyncServer(), { network: 'offline' });
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
     expect(device.call).toHaveBeenCalledTimes(1);
   });

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import type { Account } from '@/domain/account/account';
 import type { CallableOutput } from '@/domain/api/contracts';
-import { AppError, type ErrorCode } from '@/domain/errors';
+import type { ErrorCode } from '@/domain/errors';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import { getMutationId, MAX_BATCH_SIZE, mutationSchema } from '@/domain/sync/mutation';
@@ -13,14 +13,12 @@ import {
   EMPTY_SNAPSHOT,
   selectNewerAccount,
 } from '@/domain/sync/snapshot';
-import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
-import { subscribeToRefreshTriggers } from '../refreshTriggers';
-import type { UserScope } from '../userScope';
+import { createSyncScheduler } from '../syncScheduler';
+import { createTaskQueue } from '../taskQueue';
+import { assertSessionIsActive, type UserScope } from '../userScope';
 import { loadQueue, removeQueueEntries, saveQueueEntry } from './queueStorage';
 import { loadSnapshot, saveSnapshot } from './snapshotStorage';
-import { createSyncScheduler } from './syncScheduler';
 import { INITIAL_SYNC_DATA, type SyncState, type SyncStore } from './syncState';
-import { createTaskQueue } from './taskQueue';
 
 interface SyncStoreOptions {
   onAccountDeleted(): void;
@@ -32,7 +30,7 @@ export function createSyncStore(
   scope: UserScope,
   { onAccountDeleted, getDeviceTimeMs }: SyncStoreOptions,
 ): SyncStore {
-  const { services, userId, storage, signal } = scope;
+  const { services, userId, api, storage, signal, reportError } = scope;
   const deviceId = services.createId();
   /** Every change of the snapshot or the queue runs here, together with its storage writes. */
   const updateQueue = createTaskQueue();
@@ -58,15 +56,6 @@ export function createSyncStore(
     return new Date(getDeviceTimeMs() + snapshot.serverOffsetMs);
   }
 
-  function assertSessionIsActive(): void {
-    if (signal.aborted) throw new AppError('unauthenticated', 'The session has ended');
-  }
-
-  /** A full disk is expected, and costs only a refetch or a resend. */
-  function handleStorageError(error: unknown): void {
-    reportUnexpectedError(services.crashReporter, error);
-  }
-
   async function hydrate(): Promise<void> {
     const [storedSnapshot, queue] = await Promise.all([loadSnapshot(storage), loadQueue(storage)]);
     const pendingEntries = queue.entries.filter((entry) => !isRejected(entry));
@@ -83,7 +72,7 @@ export function createSyncStore(
     });
     if (queue.unreadableIds.length > 0) {
       const message = `${queue.unreadableIds.length} stored queue entries are unreadable`;
-      services.crashReporter.reportError(new Error(message));
+      reportError(new Error(message));
     }
   }
 
@@ -91,7 +80,7 @@ export function createSyncStore(
   function runUpdate<T>(update: () => Promise<T> | T): Promise<T> {
     return updateQueue.enqueue(async () => {
       if (!isHydrated) await hydrate();
-      assertSessionIsActive();
+      assertSessionIsActive(signal);
       return update();
     });
   }
@@ -120,7 +109,7 @@ export function createSyncStore(
 
   async function submitEdit(edit: PortfolioEdit): Promise<void> {
     await runUpdate(() => enqueueEdit(edit));
-    scheduler.synchroniseInBackground();
+    void scheduler.synchroniseInBackground();
   }
 
   async function applyResponse(
@@ -142,20 +131,16 @@ export function createSyncStore(
     });
 
     // A rejection that cannot be stored stays stored as pending, and the server repeats it.
-    for (const entry of rejectedEdits)
-      await saveQueueEntry(storage, entry).catch(handleStorageError);
-    await persistSnapshot().catch(handleStorageError);
+    for (const entry of rejectedEdits) await saveQueueEntry(storage, entry).catch(reportError);
+    // A snapshot that cannot be stored costs only a resend and a refetch.
+    await persistSnapshot().catch(reportError);
   }
 
   async function runSync(): Promise<void> {
     const pendingEntries = await runUpdate(() => store.getState().pendingEntries);
     const batch = pendingEntries.slice(0, MAX_BATCH_SIZE);
     const mutations = batch.map((entry) => mutationSchema.parse(entry));
-    const response = await services.api.call('sync', {
-      userId,
-      cursor: snapshot.cursor,
-      mutations,
-    });
+    const response = await api.call('sync', { userId, cursor: snapshot.cursor, mutations });
     await runUpdate(() => applyResponse(batch, response));
     if (pendingEntries.length > batch.length) await runSync();
   }
@@ -170,7 +155,7 @@ export function createSyncStore(
       snapshot = { ...snapshot, account: selectNewerAccount(snapshot.account, account) };
       store.setState({ account: snapshot.account });
       return persistSnapshot();
-    }).catch(handleStorageError);
+    }).catch(reportError);
   }
 
   function dismissRejectedEdit(id: string): void {
@@ -178,7 +163,7 @@ export function createSyncStore(
       const rejectedEdits = store.getState().rejectedEdits.filter((entry) => entry.id !== id);
       store.setState({ rejectedEdits });
       return removeQueueEntries(storage, [id]);
-    }).catch(handleStorageError);
+    }).catch(reportError);
   }
 
   function dismissUnreadableEdits(): void {
@@ -186,10 +171,9 @@ export function createSyncStore(
       const { unreadableIds } = store.getState();
       store.setState({ unreadableIds: [] });
       return removeQueueEntries(storage, unreadableIds);
-    }).catch(handleStorageError);
+    }).catch(reportError);
   }
 
-  subscribeToRefreshTriggers(scope, scheduler.synchroniseInBackground);
-  scheduler.synchroniseInBackground();
+  void scheduler.synchroniseInBackground();
   return store;
 }

@@ -1,8 +1,7 @@
 import { AppError } from '@/domain/errors';
 import { writeCachedJson } from '@/lib/jsonStorage';
 import type { KeyValueStorage } from '@/lib/services';
-
-const EVICTABLE_KEY_PREFIX = 'result/';
+import { RESULT_KEY_PREFIX } from '../results/resultCache';
 
 /** Writes `value`, evicting cached results one at a time until it fits, or throws `storage_full`. */
 export async function writeWithEviction(
@@ -13,7 +12,7 @@ export async function writeWithEviction(
   if (await writeCachedJson(storage, key, value)) return;
 
   const keys = await storage.getAllKeys();
-  for (const evictableKey of keys.filter((name) => name.startsWith(EVICTABLE_KEY_PREFIX))) {
+  for (const evictableKey of keys.filter((name) => name.startsWith(RESULT_KEY_PREFIX))) {
     await storage.removeItem(evictableKey);
     if (await writeCachedJson(storage, key, value)) return;
   }

@@ -19,7 +19,7 @@ it('signs out and clears only that user’s keys on finding the account deleted'
     (await storage.getAllKeys()).filter((key) => key.startsWith('user/'));
   const onUserChange = jest.fn();
   session.subscribe(onUserChange);
-  await storage.setItem('user/other/sync', '{}');
+  await storage.setItem('user/other/queue/1', '{}');
   await waitFor(async () =>
     expect(await listUserKeys()).toContain(`user/${user.id}/portfolio/${portfolio.id}`),
   );
@@ -28,5 +28,5 @@ it('signs out and clears only that user’s keys on finding the account deleted'
   await enterForeground();
 
   await waitFor(() => expect(onUserChange).toHaveBeenLastCalledWith(null));
-  expect(await listUserKeys()).toEqual(['user/other/sync']);
+  expect(await listUserKeys()).toEqual(['user/other/queue/1']);
 });

@@ -28,6 +28,7 @@ export function createResultsDevice(server: TestServer, userId: string) {
 
   function launchApp() {
     const { scope } = createTestScope({ userId, api, storage });
+    scope.services.connectivity.isOnline = () => device.isOnline;
     const accountStore = createStore<{
       account: Account | null;
       applyAccount(account: Account): void;

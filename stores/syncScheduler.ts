@@ -1,7 +1,7 @@
 import { AppError, getErrorCode, type ErrorCode } from '@/domain/errors';
-import { reportUnexpectedError } from '@/lib/reportUnexpectedError';
-import type { UserScope } from '../userScope';
-import { createTaskQueue } from './taskQueue';
+import { subscribeToRefreshTriggers } from './refreshTriggers';
+import { coalesceCalls } from './taskQueue';
+import type { UserScope } from './userScope';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -9,7 +9,8 @@ const MAX_RETRY_DELAY_MS = 30_000;
 export interface SyncScheduler {
   /** Resolves after a sync that began after this call. Rejects with an `AppError`. */
   synchronise(): Promise<void>;
-  synchroniseInBackground(): void;
+  /** Like `synchronise`, but never rejects: only `onFailure` receives the error. */
+  synchroniseInBackground(): Promise<void>;
 }
 
 /** Exponential backoff, of which a random half is jitter. */
@@ -18,29 +19,33 @@ function getRetryDelayMs(failureCount: number): number {
   return (delayMs * (1 + Math.random())) / 2;
 }
 
-/** Runs one `runSync` at a time, and repeats a failed one for as long as the device is online. */
+/**
+ * Runs one `runSync` at a time, also on foreground and reconnect, and repeats a failed one while
+ * the device is online. That includes `unauthenticated`, which a failed token refresh causes:
+ * when the user is no longer valid, Firebase Auth ends the session.
+ */
 export function createSyncScheduler(
-  { services, signal }: UserScope,
+  scope: UserScope,
   runSync: () => Promise<void>,
   onFailure: (errorCode: ErrorCode) => void,
 ): SyncScheduler {
-  const syncQueue = createTaskQueue();
-  let waitingSync: Promise<void> | null = null;
+  const { services, signal } = scope;
+  const synchronise = coalesceCalls(attemptSync);
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleFailure(error: unknown): void {
     const errorCode = getErrorCode(error);
-    reportUnexpectedError(services.crashReporter, error);
+    scope.reportError(error);
     failureCount += 1;
-    if (services.connectivity.isOnline() && errorCode !== 'unauthenticated') {
+    // Retrying frees no storage, and would download the same data each time.
+    if (services.connectivity.isOnline() && errorCode !== 'storage_full') {
       retryTimer = setTimeout(synchroniseInBackground, getRetryDelayMs(failureCount));
     }
     onFailure(errorCode);
   }
 
   async function attemptSync(): Promise<void> {
-    waitingSync = null;
     clearTimeout(retryTimer);
     try {
       await runSync();
@@ -51,16 +56,11 @@ export function createSyncScheduler(
     }
   }
 
-  function synchronise(): Promise<void> {
-    waitingSync ??= syncQueue.enqueue(attemptSync);
-    return waitingSync;
+  function synchroniseInBackground(): Promise<void> {
+    return synchronise().catch(() => undefined);
   }
 
-  function synchroniseInBackground(): void {
-    // `onFailure` has already received the error.
-    synchronise().catch(() => undefined);
-  }
-
+  subscribeToRefreshTriggers(scope, synchroniseInBackground);
   signal.addEventListener('abort', () => clearTimeout(retryTimer));
   return { synchronise, synchroniseInBackground };
 }
