@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -30,15 +30,6 @@ export function SourceStep({
   onPreviewText,
 }: SourceStepProps): ReactElement {
   const hasText = pastedText.trim() !== '';
-  const scrollRef = useRef<ScrollView>(null);
-
-  // The field is the last item, so the end of the content keeps it above the keyboard and footer.
-  useEffect(() => {
-    const revealField = (): void => scrollRef.current?.scrollToEnd();
-    if (Keyboard.isVisible()) revealField();
-    const subscription = Keyboard.addListener('keyboardDidShow', revealField);
-    return () => subscription.remove();
-  }, [hasText]);
 
   function previewText(): void {
     Keyboard.dismiss();
@@ -46,11 +37,7 @@ export function SourceStep({
   }
 
   return (
-    <Screen
-      kind="pushed"
-      scrollRef={scrollRef}
-      footer={hasText && <Button label="Preview rows" onPress={previewText} />}
-    >
+    <Screen kind="pushed" footer={hasText && <Button label="Preview rows" onPress={previewText} />}>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
       <Card style={styles.card}>
         <View style={styles.introduction}>

@@ -1,12 +1,13 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { createRef } from 'react';
+import { FlatList, TextInput } from 'react-native';
 import { usePriceDrafts } from '@/hooks/portfolio/usePriceDrafts';
 import { buildHoldings } from '@/test/builders';
 import { PriceList } from './PriceList';
 
 const holdings = buildHoldings(3);
 
-function PriceForm() {
+function PriceForm(overrides) {
   const { getDraft, setDraft } = usePriceDrafts();
   return (
     <PriceList
@@ -15,6 +16,7 @@ function PriceForm() {
       isSubmitted={false}
       getDraft={getDraft}
       onChangeDraft={setDraft}
+      {...overrides}
     />
   );
 }
@@ -30,6 +32,16 @@ it('moves to the next price on the return key', () => {
 
   const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
   expect(focusedInput.props['aria-label']).toBe('Price of T2 on ASX in AUD');
+});
+
+it('scrolls to a row that is not mounted', () => {
+  const ref = createRef();
+  const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex');
+  render(<PriceForm ref={ref} holdings={buildHoldings(50)} />);
+
+  ref.current.focusRow(40);
+
+  expect(scrollToIndex).toHaveBeenLastCalledWith({ index: 40, viewPosition: 0.5 });
 });
 
 it('renders only the row that is typed in', () => {

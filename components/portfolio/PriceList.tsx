@@ -1,6 +1,7 @@
 import { useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { FlatList, StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { spacing } from '@/constants/layout';
 import type { Holding } from '@/domain/portfolio/holding';
@@ -23,10 +24,9 @@ export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): 
     inputsRef.current[index] = input;
   }, []);
 
+  // The list may have unmounted a distant row, so the scroll does not depend on its input.
   const focusRow = useCallback((index: number): void => {
-    const input = inputsRef.current[index];
-    if (!input) return;
-    input.focus();
+    inputsRef.current[index]?.focus();
     listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }, []);
 
@@ -37,13 +37,12 @@ export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): 
       ref={listRef}
       data={holdings}
       keyExtractor={({ id }) => id}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={(scrollProps) => <FormScrollView {...scrollProps} />}
       // A clipped input cannot take focus on Android.
       removeClippedSubviews={false}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
         listRef.current?.scrollToOffset({ offset: index * averageItemLength })
       }
-      indicatorStyle="white"
       contentContainerStyle={screenStyles.content}
       ListHeaderComponent={
         <AppText tone="secondary" style={styles.introduction}>

@@ -78,7 +78,7 @@ export const PriceRow = memo(function PriceRow({
         inputMode="decimal"
         returnKeyType={isLast ? 'done' : 'next'}
         submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
-        onSubmitEditing={() => onFocusInput(index + 1)}
+        onSubmitEditing={isLast ? undefined : () => onFocusInput(index + 1)}
         style={styles.field}
         inputStyle={styles.input}
       />

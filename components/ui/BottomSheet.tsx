@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, SCREEN_GUTTER, spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
@@ -52,13 +53,9 @@ export function BottomSheet({
           <IconButton icon="x" label="Close" tone="secondary" onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.content, styles.shrinkable]}>{children}</View>
         )}

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import { Overlay } from './Overlay';
 
 export type DialogProps = {
@@ -38,17 +39,13 @@ export function Dialog({
       onClosed={onClosed}
     >
       <View style={[styles.dialog, { marginBottom: insets.bottom + spacing.lg }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <AppText role="heading" variant="section">
             {title}
           </AppText>
           {!!message && <AppText tone="secondary">{message}</AppText>}
           {children}
-        </ScrollView>
+        </FormScrollView>
         <View style={styles.buttons}>{buttons}</View>
       </View>
     </Overlay>

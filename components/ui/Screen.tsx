@@ -2,7 +2,7 @@ import { HeaderHeightContext } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
+  type ScrollView,
   type ScrollViewProps,
   type StyleProp,
   StyleSheet,
@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '@/constants/colors';
 import { SCREEN_GUTTER, spacing } from '@/constants/layout';
 
+import { FormScrollView } from './FormScrollView';
 import { screenStyles } from './screenStyles';
 
 export type ScreenProps = {
@@ -66,15 +67,13 @@ export function Screen({
       >
         {header}
         {isScrollable ? (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
             refreshControl={refreshControl}
             contentContainerStyle={[screenStyles.content, styles.spaced, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -14,6 +15,8 @@ import { statusStyles } from './statusStyles';
 
 // The toast sits below the stack header and the disclaimer banner, so that it covers neither.
 const HEADER_CLEARANCE = 104;
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function renderToast({ props, isVisible, hide }: ToastConfigParams<ToastContent>): ReactElement {
   const { tone, message, action } = props;
@@ -48,7 +51,14 @@ const toastConfig: ToastConfig = { message: renderToast };
 /** Renders the toasts of `showToast`. Mount it once, after the navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />;
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={insets.top + HEADER_CLEARANCE}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
