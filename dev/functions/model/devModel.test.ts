@@ -1,14 +1,15 @@
 import fc from 'fast-check';
+import type { Modes } from '@/dev/controls/modes';
 import { findBenchmark } from '@/domain/history/episodes';
 import { assetTypeSchema, getHoldingKey, LISTED_EXCHANGES } from '@/domain/portfolio/holding';
 import { PRESETS } from '@/domain/scenario/scenario';
 import type { ScenarioInput } from '@/functions/src/scenarios/model/scenarioModel';
 import { analyseScenario } from '@/functions/src/scenarios/pipeline/analyseScenario';
 import { buildModelHolding, buildScenarioInput } from '@/test/fakeModel';
-import { createDevModel, type DevModelMode } from './devModel';
+import { createDevModel } from './devModel';
 import { KNOWN_ASSETS } from './knownAssets';
 
-function analyse(overrides: Partial<ScenarioInput>, mode: DevModelMode = 'valid', options = {}) {
+function analyse(overrides: Partial<ScenarioInput>, mode: Modes['model'] = 'valid', options = {}) {
   const model = createDevModel(async () => mode);
   return analyseScenario(buildScenarioInput(overrides), { model, timeoutMs: 90_000, ...options });
 }
@@ -40,6 +41,23 @@ describe('the dev model', () => {
     const { assumptions } = await analyse({ scenario: 'AUD falls to 50 US cents.' });
 
     expect(assumptions.exchangeRates).toMatchObject([{ currency: 'USD', projectedRate: '2' }]);
+  });
+
+  it.each([
+    ['The S&P 500 falls 35%.', 'US shares', '-35'],
+    ['Shares rally 12.5% in a month.', 'US shares', '12.5'],
+    ['The war ends with a peace deal.', 'US shares', '10'],
+    ['Inflation falls back to 2%.', 'US shares', '10'],
+    ['The AI bubble bursts and tech stocks fall 40%.', 'US technology', '-40'],
+    ['Bitcoin doubles in six months.', 'Bitcoin', '100'],
+    [PRESETS.cryptoCrash.prompt, 'Bitcoin', '-50'],
+    ['The oil price crashes.', 'Oil', '-40'],
+    ['A 25% fall in house prices.', 'Property', '-25'],
+    ['China stops buying iron ore.', 'Miners', '-30'],
+  ])('for "%s" assumes that %s change by %s%%', async (scenario, label, change) => {
+    const { assumptions } = await analyse({ scenario });
+
+    expect(assumptions.marketMoves).toContainEqual({ label, change, unit: 'percent' });
   });
 
   it('lifts an oil producer when the oil price doubles', async () => {
@@ -103,6 +121,11 @@ describe('the dev model', () => {
       'crash for 9 years',
       'bitcoin falls',
       'war',
+      'bitcoin triples',
+      'shares rise 900% in a day',
+      'shares fall 100%',
+      'oil doubles',
+      'oil falls 99%',
     );
     const input = fc.record({
       scenario: fc.tuple(keywords, fc.string()).map((parts) => parts.join(' ')),

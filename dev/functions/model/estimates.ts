@@ -1,6 +1,6 @@
 import { findEpisode, type Episode } from '@/domain/history/episodes';
 import { DAY_MS } from '@/domain/time';
-import type { Theme } from './themes';
+import type { Theme } from './theme';
 
 /** The closest episode counts this many times as much as each of the others. */
 const CLOSEST_EPISODE_WEIGHT = 4;
@@ -39,12 +39,31 @@ function calculateScaledMean(
       weight * convertChange(change) * Math.min(1, Math.sqrt(horizonDays / durationDays));
     totalWeight += weight;
   });
-  return totalWeight === 0 ? 0 : (theme.severity * weightedSum) / totalWeight;
+  return totalWeight === 0 ? 0 : weightedSum / totalWeight;
+}
+
+function convertToLogReturn(changePct: number): number {
+  return Math.log1p(changePct / 100);
+}
+
+/** Returns the factor between a series' mean move in the episodes and its projected move. */
+function calculateMultiplier(theme: Theme, seriesId: string, horizonDays: number): number {
+  const { subject, severity } = theme;
+  if (!subject) return severity;
+  const subjectMean = calculateScaledMean(
+    theme,
+    subject.seriesIds[0],
+    horizonDays,
+    convertToLogReturn,
+  );
+  const subjectFactor = convertToLogReturn(subject.changePct) / subjectMean;
+  return subject.seriesIds.includes(seriesId) ? subjectFactor : subjectFactor * severity;
 }
 
 /** Returns a log return, which can be multiplied by any sensitivity without passing −100%. */
 export function estimateLogReturn(theme: Theme, seriesId: string, horizonDays: number): number {
-  return calculateScaledMean(theme, seriesId, horizonDays, (pct) => Math.log1p(pct / 100));
+  const mean = calculateScaledMean(theme, seriesId, horizonDays, convertToLogReturn);
+  return mean * calculateMultiplier(theme, seriesId, horizonDays);
 }
 
 export function convertToChangePct(logReturn: number): number {
@@ -53,7 +72,12 @@ export function convertToChangePct(logReturn: number): number {
 
 /** Returns the change of the US 10-year yield, in percentage points. */
 export function estimateYieldChange(theme: Theme, horizonDays: number): number {
-  return roundToTenth(
-    calculateScaledMean(theme, 'usTenYearYield', horizonDays, (basisPoints) => basisPoints / 100),
+  const seriesId = 'usTenYearYield';
+  const mean = calculateScaledMean(
+    theme,
+    seriesId,
+    horizonDays,
+    (basisPoints) => basisPoints / 100,
   );
+  return roundToTenth(mean * calculateMultiplier(theme, seriesId, horizonDays));
 }

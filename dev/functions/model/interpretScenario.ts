@@ -5,7 +5,8 @@ import {
 import type { ModelHolding, ScenarioInput } from '@/functions/src/scenarios/model/scenarioModel';
 import { describeAsset } from './assets';
 import { convertToChangePct, estimateLogReturn, estimateYieldChange } from './estimates';
-import { AUD_CENTS_PATTERN, findTheme, type Theme } from './themes';
+import type { Theme } from './theme';
+import { AUD_CENTS_PATTERN, findTheme } from './themes';
 
 const DEFAULT_HORIZON_DAYS = 90;
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
@@ -36,19 +37,20 @@ function listMarketMoves(
   horizonDays: number,
   baseCurrency: string,
 ): Interpretation['marketMoves'] {
-  const markets: [label: string, seriesId: string][] = [
+  const seriesIdsByLabel = new Map([
     ['US shares', 'sp500'],
     HOME_MARKETS[baseCurrency] ?? ['Nasdaq-100', 'nasdaq100'],
     ['Gold', 'gold'],
     ['Bitcoin', 'bitcoin'],
-  ];
+  ]);
+  if (theme.subject) seriesIdsByLabel.set(theme.subject.label, theme.subject.seriesIds[0]);
   return [
     {
       label: 'US 10-yr yield',
       change: estimateYieldChange(theme, horizonDays),
       unit: 'percentagePoints',
     },
-    ...markets.map(([label, seriesId]) => ({
+    ...[...seriesIdsByLabel].map(([label, seriesId]) => ({
       label,
       change: convertToChangePct(estimateLogReturn(theme, seriesId, horizonDays)),
       unit: 'percent' as const,

@@ -4,7 +4,8 @@ import type { BatchInput, ModelHolding } from '@/functions/src/scenarios/model/s
 import { describeAsset, type Asset } from './assets';
 import { convertToChangePct, estimateLogReturn, listObservations } from './estimates';
 import { SECTORS } from './sectors';
-import { findTheme, type Theme } from './themes';
+import type { Theme } from './theme';
+import { findTheme } from './themes';
 
 const UNRECOGNISED_CONFIDENCE = 15;
 /** The share of a non-US stock's move that follows its industry and not its home index. */
