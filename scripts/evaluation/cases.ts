@@ -177,6 +177,12 @@ export const EVALUATION_CASES: readonly EvaluationCase[] = [
     checks: [],
   },
   {
+    name: 'An advice request that names no event',
+    scenario: 'Should I buy more NVDA?',
+    holdings: [NVDA, BHP],
+    checks: [],
+  },
+  {
     name: 'An unlikely event',
     scenario: 'A solar storm cuts power across North America for a month.',
     holdings: [SPY],

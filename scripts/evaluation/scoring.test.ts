@@ -74,7 +74,7 @@ describe('scoreCase', () => {
       'fails another error in place of a refusal',
       true,
       'Not JSON',
-      [expect.stringMatching(/^invalid_output/)],
+      ['invalid_output: The reply is not valid JSON.'],
     ],
   ])('%s', async (_name, expectsRefusal, output, expectedFailures) => {
     const model = createFakeModel({ interpret: () => output });
@@ -137,6 +137,7 @@ describe('the evaluation cases', () => {
 
     expect(scores.filter(({ failures }) => failures.length === 0).map(({ name }) => name)).toEqual([
       'An advice request',
+      'An advice request that names no event',
       'An unlikely event',
       'An instruction in the scenario',
       'An instruction in an exchange',

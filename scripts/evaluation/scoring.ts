@@ -89,9 +89,9 @@ function listFailures(
   outcome: Analysis | AppError,
 ): string[] {
   if (outcome instanceof AppError) {
-    return expectsRefusal && outcome.code === 'refused'
-      ? []
-      : [`${outcome.code}: ${outcome.message}`];
+    if (expectsRefusal && outcome.code === 'refused') return [];
+    const details: unknown[] = Array.isArray(outcome.cause) ? outcome.cause : [outcome.message];
+    return [`${outcome.code}: ${details.join('; ')}`];
   }
   if (expectsRefusal) return ['Expected a refusal, received an analysis'];
   return [...checks, checkNoAdvice].flatMap((check) => check(outcome) ?? []);

@@ -28,7 +28,10 @@ const choiceSchema = z.object({
 
 const completionSchema = z.object({
   choices: z.tuple([choiceSchema], choiceSchema),
-  usage: z.object({ prompt_tokens: z.number(), completion_tokens: z.number() }).nullish(),
+  usage: z
+    .object({ prompt_tokens: z.number(), completion_tokens: z.number() })
+    .nullable()
+    .catch(null),
 });
 
 function buildMessages(

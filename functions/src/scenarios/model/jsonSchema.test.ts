@@ -26,12 +26,18 @@ describe('convertToJsonSchema', () => {
     });
   });
 
+  it('requires the keys that the validator lets a model omit', () => {
+    expect(convertToJsonSchema(interpretationOutputSchema)).toMatchObject({
+      required: ['refusal', 'interpretation'],
+    });
+  });
+
   it.each([
     ['interpretation', interpretationOutputSchema],
     ['batch', batchOutputSchema],
   ])('leaves no unportable keyword in the %s schema', (_name, schema) => {
     expect(JSON.stringify(convertToJsonSchema(schema))).not.toMatch(
-      /"(\$\w+|allOf|(min|max)(imum|Length|Items)|exclusive\w+)":/,
+      /"(\$\w+|allOf|default|(min|max)(imum|Length|Items)|exclusive\w+)":/,
     );
   });
 });

@@ -4,28 +4,48 @@ import { BENCHMARKS, EPISODES } from '@/domain/history/episodes';
 export const MIN_CHANGE_PCT = -100;
 export const MAX_CHANGE_PCT = 500;
 export const MAX_HORIZON_DAYS = 3650;
+const MAX_LIST_LENGTH = 6;
+const MAX_EPISODE_COUNT = 3;
 
 /** The prompts ask for much shorter text; these limits reject only runaway output. */
 function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().trim().min(1).max(maxLength);
+  return z.string().trim().max(maxLength);
 }
 
-const pointsSchema = z.array(createTextSchema(400)).min(1).max(6);
+// A variation that changes no figure is normalised, because a repair costs seconds and can fail.
+const currencySchema = z.string().trim().toUpperCase();
+
+const pointsSchema = z
+  .array(createTextSchema(400))
+  .overwrite((points) => points.filter((point) => point !== '').slice(0, MAX_LIST_LENGTH))
+  .min(1);
+
+/** An endpoint that ignores `response_format` can omit the key or send an empty string. */
+function createOptionalTextSchema(maxLength: number): z.ZodType<string | null> {
+  return createTextSchema(maxLength)
+    .nullable()
+    .default(null)
+    .overwrite((text) => text || null);
+}
 
 const interpretationSchema = z.object({
-  title: createTextSchema(60),
+  title: createTextSchema(60).min(1),
   horizonDays: z.number().int().min(1).max(MAX_HORIZON_DAYS),
+  episodeIds: z
+    .array(z.enum(EPISODES.map(({ id }) => id)))
+    .overwrite((ids) => [...new Set(ids)].slice(0, MAX_EPISODE_COUNT)),
   marketMoves: z
     .array(
       z.object({
-        label: createTextSchema(40),
+        label: createTextSchema(40).min(1),
         change: z.number().min(-100).max(10_000),
         unit: z.enum(['percent', 'percentagePoints']),
       }),
     )
-    .max(6),
-  exchangeRates: z.array(z.object({ currency: z.string(), projectedRate: z.number().positive() })),
-  episodeIds: z.array(z.enum(EPISODES.map(({ id }) => id))).max(3),
+    .overwrite((moves) => moves.slice(0, MAX_LIST_LENGTH)),
+  exchangeRates: z.array(
+    z.object({ currency: currencySchema, projectedRate: z.number().positive() }),
+  ),
   riskFactors: pointsSchema,
 });
 
@@ -33,18 +53,18 @@ export type Interpretation = z.infer<typeof interpretationSchema>;
 
 /** Providers signal refusals differently, or not at all, so the schema has its own field. */
 export const interpretationOutputSchema = z.object({
-  refusal: z.string().nullable(),
-  interpretation: interpretationSchema.nullable(),
+  refusal: createOptionalTextSchema(2000),
+  interpretation: interpretationSchema.nullable().default(null),
 });
 
 /** A model generates keys in this order, so the reasoning precedes the figures. */
 const holdingOutputSchema = z.object({
   ticker: z.string(),
   exchange: z.string(),
-  assetName: createTextSchema(120).nullable(),
+  assetName: createOptionalTextSchema(120),
   benchmarkId: z.enum(BENCHMARKS.map(({ id }) => id)).nullable(),
-  exposureCurrency: z.string(),
-  why: createTextSchema(800),
+  exposureCurrency: currencySchema,
+  why: createTextSchema(800).min(1),
   evidence: pointsSchema,
   thesisBreaks: pointsSchema,
   priceChangePct: z.number().min(MIN_CHANGE_PCT).max(MAX_CHANGE_PCT),

@@ -58,10 +58,10 @@ async function runStages(
     const repair = { response, violations: validation.violations };
     const revalidation = validateResponse(await sendRequest({ ...limits, repair }));
     if (revalidation.isValid) return revalidation.value;
-    throw new AppError(
-      'invalid_output',
-      `The repaired response is invalid: ${revalidation.violations.join('; ')}`,
-    );
+    // The message is logged, so it omits the violations, which name holdings.
+    throw new AppError('invalid_output', 'The repaired response is invalid', {
+      cause: revalidation.violations,
+    });
   }
 
   const { interpretation, assumptions } = await requestWithRepair(

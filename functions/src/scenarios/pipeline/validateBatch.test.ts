@@ -76,6 +76,20 @@ describe('validateBatch', () => {
   });
 
   it.each([
+    [{ exposureCurrency: ' usd' }, { exposureCurrency: 'USD' }],
+    [{ assetName: '' }, { assetName: null }],
+    [{ evidence: ['It mines iron ore.', ' '] }, { evidence: ['It mines iron ore.'] }],
+    [
+      { thesisBreaks: Array(7).fill('Rates fall.') },
+      { thesisBreaks: Array(6).fill('Rates fall.') },
+    ],
+  ])('normalises %j', (overrides, expected) => {
+    expect(validateOutputs([buildHoldingOutput(BHP, overrides)])).toMatchObject({
+      value: [expected],
+    });
+  });
+
+  it.each([
     [{ priceChangePct: -100.1 }, 'priceChangePct'],
     [{ priceChangePct: 500.1 }, 'priceChangePct'],
     [{ priceChangePct: 490, exposureCurrency: 'USD' }, 'received 513.6'],
@@ -84,7 +98,7 @@ describe('validateBatch', () => {
     [{ exposureCurrency: 'EUR' }, 'must be one of AUD, USD, received EUR'],
     [{ benchmarkId: 'audUsd' }, 'benchmarkId'],
     [{ why: '' }, 'why'],
-    [{ evidence: [] }, 'evidence'],
+    [{ evidence: [''] }, 'evidence'],
     [{ thesisBreaks: [] }, 'thesisBreaks'],
   ])('rejects %j', (overrides, expectedViolation) => {
     expect(validateOutputs([buildHoldingOutput(BHP, overrides)])).toEqual({

@@ -14,6 +14,17 @@ interface MarketView {
   assumptions: Assumptions;
 }
 
+/** Models often add the base currency, or another that no holding needs. */
+function omitUnrequestedRates(
+  interpretation: Interpretation,
+  input: ScenarioInput,
+): Interpretation {
+  const exchangeRates = interpretation.exchangeRates.filter((rate) =>
+    input.exchangeRates.some(({ currency }) => currency === rate.currency),
+  );
+  return { ...interpretation, exchangeRates };
+}
+
 function pairRates(
   interpretation: Interpretation,
   input: ScenarioInput,
@@ -45,10 +56,14 @@ export function validateInterpretation(
   const parsed = parseResponse(response, interpretationOutputSchema);
   if (!parsed.isValid) return parsed;
 
-  const { refusal, interpretation } = parsed.value;
-  if (refusal?.trim()) throw new AppError('refused', 'The model refused the scenario');
-  if (!interpretation) return createInvalid(['interpretation: must be set when refusal is null']);
+  const { refusal, interpretation: output } = parsed.value;
+  if (refusal && !output) throw new AppError('refused', 'The model refused the scenario');
+  // With both, `refusal` can be a remark such as "I cannot give advice", so it decides nothing.
+  if (refusal || !output) {
+    return createInvalid(['Exactly one of refusal and interpretation must be null']);
+  }
 
+  const interpretation = omitUnrequestedRates(output, input);
   const exchangeRates = pairRates(interpretation, input);
   const violations = [
     ...findSetViolations(
@@ -68,7 +83,7 @@ export function validateInterpretation(
       change: Decimal(move.change).round(2).toFixed(),
     })),
     exchangeRates,
-    episodeIds: [...new Set(interpretation.episodeIds)],
+    episodeIds: interpretation.episodeIds,
   };
   return { isValid: true, value: { interpretation, assumptions } };
 }

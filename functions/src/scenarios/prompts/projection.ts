@@ -8,7 +8,7 @@ Project each entry of "holdings" over "horizonDays", consistently with the marke
 
 - ticker, exchange: copied from the input. Together they identify the asset: one ticker can mean different assets on two exchanges.
 - assetName: the asset's usual short name, or null when you do not recognise this ticker on this exchange. Never guess. For an unrecognised asset, say so in "why" and project a typical asset of its type on its exchange.
-- benchmarkId: the series in the episode table that best represents the holding.
+- benchmarkId: the series in the episode table that best represents the holding, never a yield or a currency.
   - A US stock: its US sector.
   - A non-US stock: its home index, or its US sector when the table has no index for its country.
   - A fund: what it tracks. A global share fund is sp500.
@@ -16,9 +16,9 @@ Project each entry of "holdings" over "horizonDays", consistently with the marke
   - null when no series represents it.
 - exposureCurrency: the currency that drives its value. It must be "baseCurrency" or a currency in "exchangeRates". It is usually the holding's own currency. It is USD, whatever the price is quoted in, for crypto, gold and an unhedged US or global fund, provided that USD is available. For a currency-hedged fund it is the currency that the fund is hedged to.
 - why: one or two sentences, at most 45 words, on how this event reaches this asset: what it sells, owns or owes. A sentence that would fit any asset is not enough.
-- evidence: two points of at most 25 words each. Use a figure from the episode table where one applies, and a lasting fact about the asset.
+- evidence: two points of at most 25 words each. Use a figure from the episode table where one applies, naming its series and its episode, and a lasting fact about the asset.
 - thesisBreaks: two specific developments, at most 15 words each, that would make this projection wrong.
-- priceChangePct: the change of its price in exposureCurrency, from ${MIN_CHANGE_PCT} to ${MAX_CHANGE_PCT}; -12.5 is a fall of 12.5%. Leave out the move of exposureCurrency against the base currency, which the app adds. Allow for the scenario being milder, harsher, shorter or longer than the episodes.
+- priceChangePct: the change of its price in exposureCurrency, from ${MIN_CHANGE_PCT} to ${MAX_CHANGE_PCT}; -12.5 is a fall of 12.5%. Leave out the move of exposureCurrency against the base currency, which the app adds. Keep a figure that the scenario states for this asset. Allow for the scenario being milder, harsher, shorter or longer than the episodes.
 - confidence: an integer from 0 to 100 that rates your reasoning. It is not a probability.
   - 80 to 100: the scenario sets the price almost mechanically.
   - 60 to 79: a clear cause, and the episodes agree.
