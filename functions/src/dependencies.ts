@@ -19,3 +19,9 @@ export interface FunctionDependencies {
   scenarioModel: ScenarioModel;
   storeVerifiers: StoreVerifiers;
 }
+
+/** What signing in and deleting an account need. */
+export type AuthDependencies = Pick<
+  FunctionDependencies,
+  'firestore' | 'auth' | 'getCurrentTime' | 'signInSecret'
+>;

@@ -1,7 +1,12 @@
-import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { userRecordSchema, type UserRecord } from '@/domain/account/account';
 import { AppError } from '@/domain/errors';
-import { getUserReference } from './collections';
+import { getRootCollection, getUserReference } from './collections';
+
+/** Searches Firestore and not Firebase Auth, where a client can change its own email address. */
+export function queryUserByEmail(firestore: Firestore, email: string): Query {
+  return getRootCollection(firestore, 'users').where('email', '==', email).limit(1);
+}
 
 /** Parses a user document. A deleted user's ID token stays valid for an hour, so this rejects it. */
 export function parseActiveUser(snapshot: DocumentSnapshot): UserRecord {

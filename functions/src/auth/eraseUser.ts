@@ -1,7 +1,8 @@
 import { userRecordSchema, type UserRecord } from '@/domain/account/account';
 import { releaseUserPurchases } from '../billing/purchases';
 import { getUserReference } from '../collections';
-import type { FunctionDependencies } from '../dependencies';
+import type { AuthDependencies } from '../dependencies';
+import { deleteUserReports } from '../results/deleteUserReports';
 import { revokeUserLinks } from '../sharing/shareLinks';
 import { deleteSignInCode } from './signInCodes';
 import { deleteEmailCounters } from './signInLimits';
@@ -9,7 +10,7 @@ import { deleteEmailCounters } from './signInLimits';
 /** Sets `deletionStartedAt`, which blocks every other write. Returns null if the user is gone. */
 function startDeletion(
   userId: string,
-  { firestore, getCurrentTime }: FunctionDependencies,
+  { firestore, getCurrentTime }: AuthDependencies,
 ): Promise<UserRecord | null> {
   const reference = getUserReference(firestore, userId);
   return firestore.runTransaction(async (transaction) => {
@@ -22,10 +23,11 @@ function startDeletion(
   });
 }
 
-async function deleteRecords(user: UserRecord, dependencies: FunctionDependencies): Promise<void> {
+async function deleteRecords(user: UserRecord, dependencies: AuthDependencies): Promise<void> {
   const { firestore } = dependencies;
   const reference = getUserReference(firestore, user.id);
   await revokeUserLinks(firestore, user.id);
+  await deleteUserReports(firestore, user.id);
   await releaseUserPurchases(firestore, user.id);
   await deleteSignInCode(user.email, dependencies);
   await deleteEmailCounters(user.email, dependencies);
@@ -39,7 +41,7 @@ async function deleteRecords(user: UserRecord, dependencies: FunctionDependencie
  * Removes everything that is stored about a user. The user document and the Auth user go last, so
  * calling it again completes a deletion that was interrupted at any step.
  */
-export async function eraseUser(userId: string, dependencies: FunctionDependencies): Promise<void> {
+export async function eraseUser(userId: string, dependencies: AuthDependencies): Promise<void> {
   const user = await startDeletion(userId, dependencies);
   if (user) await deleteRecords(user, dependencies);
   await dependencies.auth.deleteUser(userId).catch((error: { code?: string }) => {

@@ -5,7 +5,7 @@ import { AppError, type ErrorCode } from '@/domain/errors';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@/domain/account/signIn';
 import { addMilliseconds, MINUTE_MS } from '@/domain/time';
 import { getRootCollection } from '../collections';
-import type { FunctionDependencies } from '../dependencies';
+import type { AuthDependencies } from '../dependencies';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -17,15 +17,15 @@ const signInCodeSchema = z.object({
 });
 
 /** Hashes with a key, because addresses and six-digit codes are few enough to enumerate. */
-export function hashWithSecret(text: string, { signInSecret }: FunctionDependencies): string {
+export function hashWithSecret(text: string, { signInSecret }: AuthDependencies): string {
   return createHmac('sha256', signInSecret).update(text).digest('hex');
 }
 
-function hashCode(email: string, code: string, dependencies: FunctionDependencies): string {
+function hashCode(email: string, code: string, dependencies: AuthDependencies): string {
   return hashWithSecret(`${email} ${code}`, dependencies);
 }
 
-function getCodeReference(email: string, dependencies: FunctionDependencies): DocumentReference {
+function getCodeReference(email: string, dependencies: AuthDependencies): DocumentReference {
   const emailHash = hashWithSecret(email, dependencies);
   return getRootCollection(dependencies.firestore, 'signInCodes').doc(emailHash);
 }
@@ -33,7 +33,7 @@ function getCodeReference(email: string, dependencies: FunctionDependencies): Do
 /** Returns a new random code for `email`, which replaces any earlier one. */
 export async function createSignInCode(
   email: string,
-  dependencies: FunctionDependencies,
+  dependencies: AuthDependencies,
 ): Promise<string> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const expiry = addMilliseconds(dependencies.getCurrentTime(), CODE_LIFETIME_MINUTES * MINUTE_MS);
@@ -50,7 +50,7 @@ export async function createSignInCode(
 export async function consumeSignInCode(
   email: string,
   code: string,
-  dependencies: FunctionDependencies,
+  dependencies: AuthDependencies,
 ): Promise<void> {
   const { firestore, getCurrentTime } = dependencies;
   const reference = getCodeReference(email, dependencies);
@@ -73,7 +73,7 @@ export async function consumeSignInCode(
 
 export async function deleteSignInCode(
   email: string,
-  dependencies: FunctionDependencies,
+  dependencies: AuthDependencies,
 ): Promise<void> {
   await getCodeReference(email, dependencies).delete();
 }

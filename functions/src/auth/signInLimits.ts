@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@/domain/time';
-import type { FunctionDependencies } from '../dependencies';
+import type { AuthDependencies } from '../dependencies';
 import { consumeRateLimits, getKeyedCounter, type RateCounter, type RateLimit } from '../rateLimit';
 import { hashWithSecret } from './signInCodes';
 
@@ -15,7 +15,7 @@ const CLIENT_LIMIT: RateLimit = { name: 'hourlyCodesByClient', maxCount: 60, win
 function getCounter(
   limit: RateLimit,
   subject: string,
-  dependencies: FunctionDependencies,
+  dependencies: AuthDependencies,
 ): RateCounter {
   return getKeyedCounter(dependencies.firestore, limit, hashWithSecret(subject, dependencies));
 }
@@ -24,7 +24,7 @@ function getCounter(
 export async function countCodeRequest(
   email: string,
   clientAddress: string,
-  dependencies: FunctionDependencies,
+  dependencies: AuthDependencies,
 ): Promise<void> {
   const counters = [
     ...EMAIL_LIMITS.map((limit) => getCounter(limit, email, dependencies)),
@@ -37,7 +37,7 @@ export async function countCodeRequest(
 
 export async function deleteEmailCounters(
   email: string,
-  dependencies: FunctionDependencies,
+  dependencies: AuthDependencies,
 ): Promise<void> {
   await Promise.all(
     EMAIL_LIMITS.map((limit) => getCounter(limit, email, dependencies).reference.delete()),

@@ -3,7 +3,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { userRecordSchema, type UserRecord } from '@/domain/account/account';
 import { getNextQuotaResetAt } from '@/domain/account/quota';
 import { definePublicCallable } from '../callable';
-import { getRootCollection, getUserReference } from '../collections';
+import { getUserReference } from '../collections';
+import { queryUserByEmail } from '../users';
 import { eraseUser } from './eraseUser';
 import { consumeSignInCode } from './signInCodes';
 
@@ -26,9 +27,8 @@ function createUserRecord(email: string, disclaimerAcceptedAt: string, now: Date
   };
 }
 
-/** Searches Firestore and not Firebase Auth, where a client can change its own email address. */
 function findOrCreateUser(firestore: Firestore, newUser: UserRecord): Promise<UserRecord> {
-  const query = getRootCollection(firestore, 'users').where('email', '==', newUser.email).limit(1);
+  const query = queryUserByEmail(firestore, newUser.email);
   return firestore.runTransaction(async (transaction) => {
     const [snapshot] = (await transaction.get(query)).docs;
     if (snapshot) return userRecordSchema.parse(snapshot.data());

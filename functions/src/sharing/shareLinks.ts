@@ -39,14 +39,9 @@ export async function loadSharedResult(firestore: Firestore, token: string): Pro
   return createSharedResult(await loadResult(firestore, link.userId, link.runId));
 }
 
-/** Revokes every link of a user whose account is being deleted, and deletes the user's reports. */
 export async function revokeUserLinks(firestore: Firestore, userId: string): Promise<void> {
-  const [links, reports] = await Promise.all([
-    queryActiveLinks(firestore, userId).select().get(),
-    getRootCollection(firestore, 'reports').where('userId', '==', userId).select().get(),
-  ]);
+  const { docs } = await queryActiveLinks(firestore, userId).select().get();
   const batch = firestore.batch();
-  for (const { ref } of links.docs) batch.set(ref, REVOKED_LINK_RECORD);
-  for (const { ref } of reports.docs) batch.delete(ref);
+  for (const { ref } of docs) batch.set(ref, REVOKED_LINK_RECORD);
   await batch.commit();
 }

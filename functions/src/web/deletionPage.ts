@@ -18,9 +18,16 @@ export function renderDeletionPage({ supportEmail }: SiteSettings): string {
       {
         heading: 'What is deleted',
         items: [
-          'Your email address, portfolios, analyses, saved results and reports.',
+          'Your email address, portfolios, analyses, saved results and reports. Deleting in the app also clears that phone’s copy.',
           'Every link that you shared stops working.',
-          'We keep a note that each link was revoked and the state of each store purchase. Neither identifies you. A scrambled count of sign-in requests from your network expires by itself.',
+        ],
+      },
+      {
+        heading: 'What remains',
+        items: [
+          'A note that each link was revoked, and the dates of each store purchase. Neither identifies you.',
+          'Until they expire: request logs, crash reports, and a scrambled count of sign-in requests from your network.',
+          'Anything that the AI provider or our email provider keeps under its own policy.',
         ],
       },
       {

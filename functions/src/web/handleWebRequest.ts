@@ -36,7 +36,9 @@ export async function handleWebRequest(
 ): Promise<void> {
   const { status, type, body } = await getWebResponse(request.path, dependencies);
   response.status(status).set(HEADERS).type(type);
-  if (request.acceptsEncodings('gzip'))
+  if (request.acceptsEncodings('gzip')) {
     response.set('Content-Encoding', 'gzip').send(gzipSync(body));
-  else response.send(body);
+  } else {
+    response.send(body);
+  }
 }
