@@ -24,6 +24,7 @@ export const errorCodeSchema = z.enum([
   'empty_portfolio',
   'missing_rate',
   'quota_exceeded',
+  'run_in_progress',
   'invalid_output',
   'refused',
   'timeout',

@@ -11,6 +11,7 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   not_found: 'not-found',
   rate_limited: 'resource-exhausted',
   quota_exceeded: 'resource-exhausted',
+  run_in_progress: 'resource-exhausted',
   mail_unavailable: 'unavailable',
   store_unavailable: 'unavailable',
 };
@@ -19,6 +20,8 @@ const STATUS_BY_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 export function convertToHttpsError(error: unknown): HttpsError {
   if (error instanceof AppError) {
     const status = STATUS_BY_CODE[error.code] ?? 'failed-precondition';
+    // An outage or a missing permission at a provider is otherwise invisible to the operator.
+    if (status === 'unavailable') logger.warn(error.message);
     return new HttpsError(status, error.message, { code: error.code });
   }
   logger.error('Unexpected error in a callable', error);

@@ -4,6 +4,7 @@ import { fxRatesSchema, type FxRates } from '@/domain/fx';
 import { addMilliseconds, HOUR_MS, MINUTE_MS, timestampSchema } from '@/domain/time';
 import { getRootCollection } from '../collections';
 import type { FunctionDependencies } from '../dependencies';
+import type { FxFeed } from './fxFeed';
 
 const REFRESH_INTERVAL_MS = HOUR_MS;
 /** Keeps an outage from adding the feed's timeout to every call, and respects its rate limit. */
@@ -14,6 +15,12 @@ const fxCacheSchema = z.object({
   fxRates: fxRatesSchema,
   refreshAt: timestampSchema,
 });
+
+/** Parses before caching, because an unparseable cache would fail every later call. */
+async function fetchValidRates(fxFeed: FxFeed, now: Date): Promise<FxRates> {
+  const feedRates = await fxFeed.fetchRates();
+  return fxRatesSchema.parse({ ...feedRates, base: 'USD', fetchedAt: now.toISOString() });
+}
 
 /** Returns current rates, the cached rates of any age when the feed fails, or null without both. */
 export async function loadFxRates({
@@ -26,17 +33,16 @@ export async function loadFxRates({
   const cache = fxCacheSchema.optional().parse((await reference.get()).data());
   if (cache && cache.refreshAt > now.toISOString()) return cache.fxRates;
 
-  const feedRates = await fxFeed.fetchRates().catch((error: unknown) => {
+  const fxRates = await fetchValidRates(fxFeed, now).catch((error: unknown) => {
     logger.warn('The FX feed failed', error);
     return null;
   });
-  if (!feedRates) {
+  if (!fxRates) {
     if (!cache) return null;
     await reference.update({ refreshAt: addMilliseconds(now, RETRY_INTERVAL_MS).toISOString() });
     return cache.fxRates;
   }
 
-  const fxRates: FxRates = { ...feedRates, base: 'USD', fetchedAt: now.toISOString() };
   const refreshAt = addMilliseconds(now, REFRESH_INTERVAL_MS).toISOString();
   await reference.set({ schemaVersion: 1, fxRates, refreshAt });
   return fxRates;

@@ -59,7 +59,7 @@ function assertQuotaAvailable(user: UserRecord, reservedCount: number, now: Date
   const { remainingCount } = getQuota(user, now);
   if (reservedCount >= remainingCount) {
     throw new AppError(
-      'quota_exceeded',
+      remainingCount === 0 ? 'quota_exceeded' : 'run_in_progress',
       `remainingCount is ${remainingCount} and reservedCount is ${reservedCount}`,
     );
   }

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { AppError, getErrorCode } from '@/domain/errors';
+import { scenarioResultSchema, type ScenarioResult } from '@/domain/result/result';
 import { runErrorCodeSchema, type Run, type RunErrorCode } from '@/domain/scenario/run';
 import type { UserContext } from '../callable';
 import type { AdmittedRun } from './admitRun';
@@ -87,7 +88,8 @@ export async function executeRun(
   const { run, snapshots } = admittedRun;
   try {
     const analysis = await analyseUntilEnded(admittedRun, context);
-    return await completeRun(context, {
+    // Parsed before the charge, because a stored result that fails the schema is unreadable.
+    const result = scenarioResultSchema.parse({
       schemaVersion: 1,
       runId: run.id,
       prompt: run.prompt,
@@ -97,7 +99,8 @@ export async function executeRun(
       promptVersion: PROMPT_VERSION,
       ...snapshots,
       ...analysis,
-    });
+    } satisfies ScenarioResult);
+    return await completeRun(context, result);
   } catch (error) {
     logFailure(run.id, error);
     // A run that has already ended keeps its state.

@@ -7,8 +7,6 @@ import { seedPortfolio } from '../../seed';
 import { createPausedModel, createRunFixture } from '../scenarios/fixture';
 import { createSignInServer, EMAIL, readAllDocuments } from './signInServer';
 
-jest.mock('firebase-functions/logger');
-
 let server: ReturnType<typeof createSignInServer>;
 
 beforeEach(() => {

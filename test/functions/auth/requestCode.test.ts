@@ -1,9 +1,7 @@
 import { createHash } from 'node:crypto';
-import * as logger from 'firebase-functions/logger';
 import { HOUR_MS } from '@/domain/time';
+import { takeLoggedErrors } from '../loggedErrors';
 import { createSignInServer, EMAIL, readAllDocuments } from './signInServer';
-
-jest.mock('firebase-functions/logger');
 
 let server: ReturnType<typeof createSignInServer>;
 
@@ -54,23 +52,12 @@ it.each(['a@example.com\r\nBcc: b@example.com', 'a@example.com, b@example.com'])
   },
 );
 
-describe('when the mail server fails', () => {
-  beforeEach(() => {
-    const error = Object.assign(new Error(`550 <${EMAIL}> is unknown`), { code: 'EENVELOPE' });
-    jest.spyOn(server.mailer, 'sendSignInCode').mockRejectedValueOnce(error);
-  });
+it('reports a mail failure as mail_unavailable, and logs it without the address', async () => {
+  const error = Object.assign(new Error(`550 <${EMAIL}> is unknown`), { code: 'EENVELOPE' });
+  jest.spyOn(server.mailer, 'sendSignInCode').mockRejectedValueOnce(error);
 
-  it('rejects with mail_unavailable', async () => {
-    await expect(server.requestCode()).rejects.toMatchObject({ code: 'mail_unavailable' });
-  });
-
-  it('logs the failure without the address', async () => {
-    await Promise.allSettled([server.requestCode()]);
-
-    expect(logger.error).toHaveBeenLastCalledWith('The sign-in email was not sent', {
-      code: 'EENVELOPE',
-    });
-  });
+  await expect(server.requestCode()).rejects.toMatchObject({ code: 'mail_unavailable' });
+  expect(takeLoggedErrors()).toEqual([['The sign-in email was not sent', { code: 'EENVELOPE' }]]);
 });
 
 describe('rate limits', () => {

@@ -1,5 +1,6 @@
 import { handleAppStoreRequest } from '@/functions/src/billing/notifications';
 import { buildTransaction, createFakeAppStore } from '../../fakeAppStore';
+import { takeLoggedErrors } from '../loggedErrors';
 import {
   FREE,
   NOW,
@@ -8,8 +9,6 @@ import {
   startBillingServer,
   type BillingServer,
 } from './fixture';
-
-jest.mock('firebase-functions/logger');
 
 const RENEWAL = {
   purchaseDate: Date.parse('2027-02-01'),
@@ -159,5 +158,6 @@ describe('response', () => {
   it('is 500 when the database fails, so that Apple redelivers', async () => {
     jest.spyOn(server.firestore, 'runTransaction').mockRejectedValueOnce(new Error('UNAVAILABLE'));
     expect(await server.notifyAppStore(purchase)).toBe(500);
+    expect(takeLoggedErrors()).toHaveLength(1);
   });
 });

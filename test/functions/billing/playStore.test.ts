@@ -1,5 +1,6 @@
 import { handleStoreNotification } from '@/functions/src/billing/notifications';
 import { buildLineItems } from '../../fakePlayStore';
+import { takeLoggedErrors } from '../loggedErrors';
 import {
   FREE,
   NOW,
@@ -8,8 +9,6 @@ import {
   startBillingServer,
   type BillingServer,
 } from './fixture';
-
-jest.mock('firebase-functions/logger');
 
 const MARCH_EXPIRY = { lineItems: buildLineItems('2027-03-01T00:00:00.000123456Z') };
 
@@ -92,6 +91,7 @@ describe('receipt', () => {
   it('grants Pro when the acknowledgement fails', async () => {
     const token = server.playStore.addSubscription(userId, { acknowledgeStatus: 503 });
     expect((await server.submitPlayToken(userId, token)).account).toMatchObject(PRO_UNTIL_FEBRUARY);
+    expect(takeLoggedErrors()).toHaveLength(1);
   });
 });
 

@@ -57,6 +57,14 @@ describe('getFxRates', () => {
     expect(fetchRates).toHaveBeenCalledTimes(1);
   });
 
+  it('does not cache rates that it could not read back', async () => {
+    const { fetchRates, getRates } = await createFxServer();
+    fetchRates.mockResolvedValueOnce({ rates: { USD: '1', AUD: '0' }, attribution: null });
+    await getRates();
+
+    expect(await getRates()).toMatchObject({ rates: { AUD: '1.5' } });
+  });
+
   it('returns null when the feed fails and there is no cache', async () => {
     const { fetchRates, getRates } = await createFxServer();
     fetchRates.mockRejectedValue(new Error('Feed is down'));

@@ -1,10 +1,7 @@
 import { getRootCollection } from '@/functions/src/collections';
-import { revokeUserLinks } from '@/functions/src/sharing/shareLinks';
 import { buildSucceededRun, TEST_TIMESTAMP } from '@/test/builders';
 import { seedRun } from '@/test/seed';
 import { createTestServer } from '../harness';
-
-jest.mock('firebase-functions/logger');
 
 async function setUp() {
   const server = createTestServer();
@@ -64,7 +61,7 @@ it('is deleted with the account', async () => {
   const { server, user, report, readReports } = await setUp();
   await report();
 
-  await revokeUserLinks(server.firestore, user.id);
+  await server.call(user.id, 'deleteAccount', { userId: user.id });
 
   expect(await readReports()).toEqual([]);
 });

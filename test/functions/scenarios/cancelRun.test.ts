@@ -3,8 +3,6 @@ import { createFakeModel, waitForAbort } from '../../fakeModel';
 import { createTestServer } from '../harness';
 import { createDeferred, createPausedModel, createRunFixture } from './fixture';
 
-jest.mock('firebase-functions/logger');
-
 /** Starts a run of three batches that never answer, and returns once they are outstanding. */
 async function startStalledRun() {
   const requested = createDeferred();

@@ -1,11 +1,10 @@
+import { getErrorCode } from '@/domain/errors';
 import { RUN_TIMEOUT_MS } from '@/domain/scenario/run';
 import { HOUR_MS } from '@/domain/time';
 import { buildSucceededRun } from '../../builders';
 import { createFakeModel } from '../../fakeModel';
 import { seedRun } from '../../seed';
 import { createPausedModel, createRunFixture } from './fixture';
-
-jest.mock('firebase-functions/logger');
 
 describe('charging', () => {
   it('charges one analysis for a succeeded run', async () => {
@@ -48,8 +47,24 @@ describe('charging', () => {
       ),
     );
 
-    expect(outcomes.sort()).toEqual([...Array(19).fill('quota_exceeded'), 'succeeded']);
+    expect(outcomes.sort()).toEqual([
+      ...Array(19).fill(expect.stringMatching(/^(quota_exceeded|run_in_progress)$/)),
+      'succeeded',
+    ]);
     expect(await readUsedCount()).toBe(3);
+  });
+
+  it('reports run_in_progress, not quota_exceeded, while a run reserves the last analysis', async () => {
+    const { model, waitUntilPaused, resume } = createPausedModel();
+    const { startRun, startNewRun } = await createRunFixture({ model, user: { analysesUsed: 2 } });
+    const pendingRun = startRun();
+    await waitUntilPaused();
+
+    const errorCode = await startNewRun().catch(getErrorCode);
+    resume();
+    await pendingRun;
+
+    expect(errorCode).toBe('run_in_progress');
   });
 });
 
@@ -105,7 +120,7 @@ describe('a run whose function died', () => {
     const { server, startNewRun } = await createDeadRunFixture();
     server.advanceTime(RUN_TIMEOUT_MS - 1);
 
-    await expect(startNewRun()).rejects.toMatchObject({ code: 'quota_exceeded' });
+    await expect(startNewRun()).rejects.toMatchObject({ code: 'run_in_progress' });
   });
 
   it('releases its reservation at its deadline', async () => {

@@ -3,8 +3,6 @@ import { getUserReference } from '@/functions/src/collections';
 import { buildHolding, buildPortfolio, TEST_TIMESTAMP } from '../../builders';
 import { createPausedModel, createRunFixture } from './fixture';
 
-jest.mock('firebase-functions/logger');
-
 describe('admission', () => {
   it.each([
     ['empty_portfolio', buildPortfolio({ holdings: [] })],

@@ -1,11 +1,11 @@
+import * as logger from 'firebase-functions/logger';
 import { AppError } from '@/domain/errors';
 import { RUN_TIMEOUT_MS } from '@/domain/scenario/run';
 import { loadResult } from '@/functions/src/scenarios/runRecords';
 import { buildHolding, buildHoldings, buildPortfolio, TEST_TIMESTAMP } from '../../builders';
 import { buildBatchOutput, createFakeModel } from '../../fakeModel';
+import { takeLoggedErrors } from '../loggedErrors';
 import { createDeferred, createPausedModel, createRunFixture } from './fixture';
-
-jest.mock('firebase-functions/logger');
 
 const NVDA = buildHolding({
   ticker: 'NVDA',
@@ -154,7 +154,6 @@ describe('a failed run', () => {
     ['invalid_output', () => 'Not JSON'],
     ['refused', () => ({ refusal: 'Abusive', interpretation: null })],
     ['model_unavailable', () => Promise.reject(new AppError('model_unavailable', 'Status 503'))],
-    ['internal', () => Promise.reject(new TypeError('A defect'))],
   ])('ends with %s and is not charged', async (errorCode, interpret) => {
     const { startRun, readUsedCount } = await createRunFixture({
       model: createFakeModel({ interpret }),
@@ -162,6 +161,36 @@ describe('a failed run', () => {
 
     expect(await startRun()).toMatchObject({ status: 'failed', errorCode, result: null });
     expect(await readUsedCount()).toBe(0);
+  });
+
+  it('logs a defect, ends with internal and is not charged', async () => {
+    const defect = new TypeError('A defect');
+    const model = createFakeModel({ interpret: () => Promise.reject(defect) });
+    const { startRun, readUsedCount } = await createRunFixture({ model });
+
+    expect(await startRun()).toMatchObject({ status: 'failed', errorCode: 'internal' });
+    expect(await readUsedCount()).toBe(0);
+    expect(takeLoggedErrors()).toEqual([[expect.any(String), defect]]);
+  });
+
+  it('is not charged for a result that the app could not parse', async () => {
+    const model = { ...createFakeModel(), modelId: null as never };
+    const { startRun, readUsedCount } = await createRunFixture({ model });
+
+    expect(await startRun()).toMatchObject({ status: 'failed', errorCode: 'internal' });
+    expect(await readUsedCount()).toBe(0);
+    expect(takeLoggedErrors()).toHaveLength(1);
+  });
+
+  it('logs invalid output without a holding', async () => {
+    const model = createFakeModel({ project: () => ({ holdings: [] }) });
+    const { startRun, request } = await createRunFixture({ model });
+
+    await startRun();
+
+    expect(logger.warn).toHaveBeenLastCalledWith(
+      `Run ${request.runId} failed: The repaired response is invalid`,
+    );
   });
 
   it('records its one repair', async () => {
