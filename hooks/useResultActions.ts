@@ -107,12 +107,12 @@ export function useResultActions(result: ScenarioResult): ResultActions {
       share: {
         isPending: linkShare.isPending,
         onShare: linkShare.run,
-        onOpenLinks: () => router.push('/links'),
+        onOpenLinks: () => router.navigate('/links'),
       },
       compare: {
         ...comparison,
         onCompare: (otherRunIds) =>
-          router.push(`/compare?runIds=${[runId, ...otherRunIds].join()}`),
+          router.navigate(`/compare?runIds=${[runId, ...otherRunIds].join()}`),
       },
       report: { onSubmit: reportResult },
     },

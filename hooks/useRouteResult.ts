@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import type { ScenarioResult } from '@/domain/result/result';
 import { createResultView, type ResultView } from '@/domain/result/resultView';
+import { useAsyncValue, type AsyncValue } from './useAsyncValue';
 import { useIsOnline } from './useIsOnline';
-import { useResult, type ResultState } from './useResult';
+import { useUserStores } from './useUserStores';
 
 type RouteResult =
   | { isReady: true; result: ScenarioResult; view: ResultView }
@@ -11,18 +12,19 @@ type RouteResult =
       isReady: false;
       /** Spread onto `ResultFallback`. */
       fallbackProps: {
-        state: Exclude<ResultState, { status: 'ready' }>;
+        state: Exclude<AsyncValue<ScenarioResult>, { status: 'ready' }>;
         isOnline: boolean;
         onLeave(): void;
       };
     };
 
-/** Loads the result that the route's `runId` parameter names. */
+/** Loads the result of the route's `runId` from memory, the device cache or the server. */
 export function useRouteResult(): RouteResult {
   const { runId } = useLocalSearchParams<{ runId: string }>();
-  const state = useResult(runId);
+  const { loadResult, getLoadedResult } = useUserStores().results.getState();
   const isOnline = useIsOnline();
-  const result = state.status === 'ready' ? state.result : null;
+  const state = useAsyncValue(useCallback(() => loadResult(runId), [loadResult, runId]));
+  const result = state.status === 'ready' ? state.value : getLoadedResult(runId);
   const view = useMemo(() => result && createResultView(result), [result]);
 
   if (result && view) return { isReady: true, result, view };

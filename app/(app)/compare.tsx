@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ComparisonTable } from '@/components/compare/ComparisonTable';
 import type { ComparisonCell } from '@/components/compare/HoldingRow';
 import { ReasoningSheet } from '@/components/compare/ReasoningSheet';
-import { LoadFailure } from '@/components/saved/LoadFailure';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';

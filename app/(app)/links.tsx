@@ -1,15 +1,15 @@
 import { router, Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { LoadFailure } from '@/components/saved/LoadFailure';
+import { StyleSheet } from 'react-native';
 import { ResultSummaryList } from '@/components/saved/ResultSummaryList';
 import { ShareLinkMenu } from '@/components/saved/ShareLinkMenu';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadFailure } from '@/components/ui/LoadFailure';
+import { NextPageFooter } from '@/components/ui/NextPageFooter';
 import { Screen } from '@/components/ui/Screen';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { getShareUrl } from '@/domain/result/shareLink';
 import { formatDate } from '@/domain/textFormat';
@@ -22,7 +22,7 @@ import { showToast } from '@/lib/toast';
 
 export default function LinksScreen(): ReactElement {
   const { sharing, config, locale } = useServices();
-  const { firstPage, links, isLoadingMore, loadMore, revokeLink } = useShareLinks();
+  const { firstPage, links, nextPageStatus, loadNextPage, revokeLink } = useShareLinks();
   const isOnline = useIsOnline();
   const showErrorToast = useErrorToast();
   const [menuRunId, setMenuRunId] = useState<string | null>(null);
@@ -67,7 +67,7 @@ export default function LinksScreen(): ReactElement {
         describeDate={({ createdAt }) => `shared ${formatDate(createdAt, locale, new Date())}`}
         onPress={setMenuRunId}
         onOpenMenu={setMenuRunId}
-        onEndReached={loadMore}
+        onEndReached={nextPageStatus === 'failed' ? undefined : loadNextPage}
         contentContainerStyle={screenStyles.content}
         ListEmptyComponent={renderPlaceholder()}
         ListHeaderComponent={
@@ -78,19 +78,13 @@ export default function LinksScreen(): ReactElement {
           ) : null
         }
         ListFooterComponent={
-          isLoadingMore ? (
-            <ActivityIndicator
-              aria-label="Loading more links"
-              color={colors.textSecondary}
-              style={styles.spinner}
-            />
-          ) : null
+          <NextPageFooter subject="older links" status={nextPageStatus} onRetry={loadNextPage} />
         }
       />
       <ShareLinkMenu
         link={links.find(({ runId }) => runId === menuRunId)}
         onShare={shareLink}
-        onPreview={(token) => router.push(`/s/${token}`)}
+        onPreview={(token) => router.navigate(`/s/${token}`)}
         onRevoke={stopSharing}
         onClose={() => setMenuRunId(null)}
       />
@@ -100,5 +94,4 @@ export default function LinksScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { marginBottom: spacing.lg },
-  spinner: { marginTop: spacing.lg },
 });

@@ -36,6 +36,8 @@ export function EpisodeBreakdown({ view, episode }: EpisodeBreakdownProps): Reac
   return (
     <FlatList
       data={rows}
+      // No row is focusable, so a keyboard scrolls the list itself.
+      tabIndex={0}
       indicatorStyle="white"
       contentContainerStyle={screenStyles.content}
       renderItem={({ item, index }) => (

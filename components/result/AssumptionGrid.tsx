@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'space-between',
     padding: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radii.button,
     backgroundColor: colors.card,
   },

@@ -28,7 +28,7 @@ export function BarPlot({ bars, rowHeight, barHeight }: BarPlotProps): ReactElem
           fill={toneColors[tone]}
         />
       ))}
-      <Line x1={axisX} x2={axisX} y1={0} y2={height} stroke={colors.inputBorder} />
+      <Line x1={axisX} x2={axisX} y1={0} y2={height} stroke={colors.placeholder} />
     </Svg>
   );
 }

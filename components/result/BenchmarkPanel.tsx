@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     borderColor: getTint('info', 0.3),
     backgroundColor: getTint('info', 0.08),
   },
-  row: { flexDirection: 'row', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md, paddingTop: spacing.xxs },
   label: { flex: 1 },
 });

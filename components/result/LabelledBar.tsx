@@ -7,6 +7,8 @@ import type { BarGeometry } from '@/domain/result/barChart';
 import { BarPlot } from './BarPlot';
 
 const BAR_HEIGHT = 8;
+/** The zero axis extends past the track, so that it shows where each bar starts. */
+const AXIS_HEIGHT = 16;
 
 export type LabelledBarProps = {
   title: string;
@@ -26,8 +28,11 @@ export function LabelledBar({ title, value, bar, tone, details }: LabelledBarPro
         </AppText>
         <View style={styles.value}>{value}</View>
       </View>
-      <View style={styles.track}>
-        <BarPlot bars={[{ ...bar, tone }]} rowHeight={BAR_HEIGHT} barHeight={BAR_HEIGHT} />
+      <View>
+        <View style={styles.track} />
+        <View>
+          <BarPlot bars={[{ ...bar, tone }]} rowHeight={AXIS_HEIGHT} barHeight={BAR_HEIGHT} />
+        </View>
       </View>
       {details && (
         <AppText variant="caption" tone="secondary">
@@ -39,9 +44,16 @@ export function LabelledBar({ title, value, bar, tone, details }: LabelledBarPro
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, flexShrink: 1, gap: spacing.xs + spacing.xxs },
+  container: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
   heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
   value: { marginLeft: 'auto', maxWidth: '100%' },
-  track: { borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.divider },
+  track: {
+    position: 'absolute',
+    top: (AXIS_HEIGHT - BAR_HEIGHT) / 2,
+    width: '100%',
+    height: BAR_HEIGHT,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
 });

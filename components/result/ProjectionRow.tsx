@@ -28,6 +28,7 @@ export type ProjectionRowProps = {
   onToggle: (holdingKey: string) => void;
 };
 
+/** The row's accessible name is its visible text, in which the two percentages are labelled. */
 export const ProjectionRow = memo(function ProjectionRow({
   holding,
   view,
@@ -41,19 +42,10 @@ export const ProjectionRow = memo(function ProjectionRow({
   const episodes = getSimilarEpisodes(view.assumptions);
   const isOpposite = isOppositeToHistory(holding, episodes);
   const weightText = formatWeight(holding.weightPct, locale);
-  const accessibleParts = [
-    `${ticker} on ${exchange}`,
-    assetName ?? UNRECOGNISED_LABEL,
-    `${weightText} of the portfolio`,
-    `${direction} ${formatPercent(pctChange, locale)}`,
-    `confidence ${confidence} out of 100`,
-    isOpposite && OPPOSITE_LABEL,
-  ];
 
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <PressableSurface
-        aria-label={accessibleParts.filter(Boolean).join(', ')}
         aria-expanded={isExpanded}
         onPress={() => onToggle(getHoldingKey(holding))}
         style={styles.row}
@@ -63,11 +55,18 @@ export const ProjectionRow = memo(function ProjectionRow({
           <View style={styles.line}>
             <View style={styles.title}>
               <AppText variant="rowTitle">{ticker}</AppText>
-              <AppText variant="caption" tone="secondary">
+              <AppText
+                variant="caption"
+                tone="secondary"
+                aria-label={`${weightText} of the portfolio`}
+              >
                 {weightText}
               </AppText>
             </View>
-            <View style={styles.figure}>
+            <View
+              aria-label={`${direction} ${formatPercent(pctChange, locale)}`}
+              style={styles.figure}
+            >
               <PercentText pct={pctChange} hasArrow />
             </View>
           </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import type { ErrorCode } from '@/domain/errors';
@@ -38,20 +38,12 @@ export function ResultFallback({ state, isOnline, onLeave }: ResultFallbackProps
 
   return (
     <Screen kind="pushed">
-      {isOnline ? (
-        <ErrorState
-          title="Couldn’t load this result"
-          message={ERROR_MESSAGES[state.errorCode]}
-          onRetry={state.retry}
-        />
-      ) : (
-        <ErrorState
-          icon="wifi-off"
-          title="You’re offline"
-          message="This result isn’t on your phone yet. Reconnect to open it."
-          onRetry={state.retry}
-        />
-      )}
+      <LoadFailure
+        subject="this result"
+        errorCode={state.errorCode}
+        isOnline={isOnline}
+        onRetry={state.retry}
+      />
     </Screen>
   );
 }

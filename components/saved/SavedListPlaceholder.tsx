@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { ErrorCode } from '@/domain/errors';
 import { EmptyState } from '../ui/EmptyState';
 import { SkeletonList } from '../ui/SkeletonList';
-import { LoadFailure, type LoadFailureProps } from './LoadFailure';
+import { LoadFailure, type LoadFailureProps } from '../ui/LoadFailure';
 
 export interface SavedListPlaceholderProps extends Pick<
   LoadFailureProps,

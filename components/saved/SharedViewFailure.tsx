@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import { EmptyState } from '../ui/EmptyState';
-import { LoadFailure, type LoadFailureProps } from './LoadFailure';
+import { LoadFailure, type LoadFailureProps } from '../ui/LoadFailure';
 
 export type SharedViewFailureProps = Omit<LoadFailureProps, 'subject'>;
 

@@ -36,15 +36,16 @@ export const PortfolioChooser = memo(function PortfolioChooser({
 }: PortfolioChooserProps): ReactElement {
   const locale = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const description = describePortfolio(portfolio, fxRates, locale);
   const hasChoice = portfolios.length > 1;
 
   return (
     <>
       <GroupedList>
         <ListRow
-          aria-label={`Portfolio, ${portfolio.name}`}
+          aria-label={`Portfolio, ${portfolio.name}, ${description}`}
           title={portfolio.name}
-          subtitle={describePortfolio(portfolio, fxRates, locale)}
+          subtitle={description}
           leading={<IconTile icon="pie-chart" />}
           trailing={hasChoice && <Icon name="chevron-down" color={colors.textSecondary} />}
           onPress={hasChoice ? () => setIsSheetVisible(true) : undefined}

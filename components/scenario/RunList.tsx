@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
+import { FlatList, StyleSheet } from 'react-native';
+import { ListRefreshControl } from '@/components/ui/ListRefreshControl';
+import { NextPageFooter, type NextPageStatus } from '@/components/ui/NextPageFooter';
 import { screenStyles } from '@/components/ui/screenStyles';
-import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import type { ListedRun } from '@/domain/scenario/trackedRun';
 import { RunRow, type RunRowProps } from './RunRow';
@@ -12,7 +11,7 @@ export type RunListProps = Pick<RunRowProps, 'onOpen' | 'onRunAgain'> & {
   runs: readonly ListedRun[];
   notice: ReactElement | null;
   emptyState: ReactElement;
-  nextPageStatus: 'idle' | 'loading' | 'failed';
+  nextPageStatus: NextPageStatus;
   isRefreshing: boolean;
   onRefresh: () => void;
   onLoadNextPage: () => void;
@@ -28,19 +27,6 @@ export function RunList({
   onLoadNextPage,
   ...rowProps
 }: RunListProps): ReactElement {
-  const footer = (
-    <View style={styles.footer}>
-      {nextPageStatus === 'loading' ? (
-        <ActivityIndicator aria-label="Loading older scenarios" color={colors.textSecondary} />
-      ) : (
-        <>
-          <AppText tone="secondary">We couldn’t load older scenarios.</AppText>
-          <Button variant="text" size="compact" label="Try again" onPress={onLoadNextPage} />
-        </>
-      )}
-    </View>
-  );
-
   return (
     <FlatList
       data={runs}
@@ -53,23 +39,19 @@ export function RunList({
       ListHeaderComponent={notice}
       ListHeaderComponentStyle={styles.notice}
       ListEmptyComponent={emptyState}
-      ListFooterComponent={nextPageStatus === 'idle' ? null : footer}
-      // After a failure the footer's button retries, because each layout change would loop here.
-      onEndReached={nextPageStatus === 'failed' ? undefined : onLoadNextPage}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.textSecondary}
-          colors={[colors.actionText]}
-          progressBackgroundColor={colors.raised}
-          onRefresh={onRefresh}
+      ListFooterComponent={
+        <NextPageFooter
+          subject="older scenarios"
+          status={nextPageStatus}
+          onRetry={onLoadNextPage}
         />
       }
+      onEndReached={nextPageStatus === 'failed' ? undefined : onLoadNextPage}
+      refreshControl={<ListRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   notice: { marginBottom: spacing.lg },
-  footer: { alignItems: 'center', paddingTop: spacing.lg },
 });

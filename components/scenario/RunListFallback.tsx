@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import type { ErrorCode } from '@/domain/errors';
 
 export type RunListFallbackProps = {
@@ -18,9 +17,8 @@ export type RunListFallbackProps = {
 export function RunListFallback({
   isLoaded,
   errorCode,
-  isOnline,
   onStartScenario,
-  ...retryProps
+  ...failureProps
 }: RunListFallbackProps): ReactElement {
   if (isLoaded) {
     return (
@@ -34,18 +32,5 @@ export function RunListFallback({
     );
   }
   if (errorCode === null) return <SkeletonList label="Loading scenarios" rowCount={6} />;
-  return isOnline ? (
-    <ErrorState
-      title="Couldn’t load your scenarios"
-      message={ERROR_MESSAGES[errorCode]}
-      {...retryProps}
-    />
-  ) : (
-    <EmptyState
-      icon="wifi-off"
-      tone="info"
-      title="You’re offline"
-      message="Your scenarios will appear here when you reconnect."
-    />
-  );
+  return <LoadFailure {...failureProps} subject="your scenarios" errorCode={errorCode} />;
 }

@@ -18,9 +18,10 @@ export interface BreakdownRow {
 
 function describeMeasurement(holding: CoveredHolding, locale: string): string {
   const { benchmark, benchmarkChangePct, currencyChangePct, exposureCurrency } = holding;
+  // Without a currency move, the benchmark's change is the row's own figure.
+  if (currencyChangePct === null) return `${benchmark.label}\nCurrency move excluded`;
+  if (Decimal(currencyChangePct).eq(0)) return benchmark.label;
   const benchmarkText = `${benchmark.label} ${formatPercent(benchmarkChangePct, locale)}`;
-  if (currencyChangePct === null) return `${benchmarkText}\nCurrency move excluded`;
-  if (Decimal(currencyChangePct).eq(0)) return benchmarkText;
   return `${benchmarkText}\nCurrency (${exposureCurrency}) ${formatPercent(currencyChangePct, locale)}`;
 }
 

@@ -99,7 +99,7 @@ describe('createBreakdownRows', () => {
     expect(createBreakdownRows(calculateHistoricalReturn(view, RATE_SHOCK), 'en-AU')).toMatchObject(
       [
         { ticker: 'BTC', explanation: 'Bitcoin −58.8%\nCurrency (USD) +14.7%' },
-        { ticker: 'BHP', explanation: 'Australian shares (ASX 200) −10.7%', pct: '-10.7' },
+        { ticker: 'BHP', explanation: 'Australian shares (ASX 200)', pct: '-10.7' },
         { ticker: 'XYZ', explanation: 'No benchmark represents it', pct: null },
       ],
     );

@@ -24,10 +24,8 @@ const FAILURES: Partial<Record<RunFailureCode, Partial<RunProblem>>> = {
     title: 'Time for a short break',
     message: 'You’ve started a lot of analyses in the past hour. Try again a little later.',
   },
-  quota_exceeded: {
-    title: 'No analyses left',
-    message: 'This month’s analyses are used up, counting any that are still running.',
-  },
+  quota_exceeded: { title: 'No analyses left' },
+  run_in_progress: { title: 'Another analysis is running' },
   empty_portfolio: { title: 'Nothing to analyse', remedy: 'edit' },
   missing_rate: { title: 'An exchange rate is missing' },
   portfolio_deleted: { title: 'Portfolio not found', remedy: 'edit' },

@@ -3,7 +3,6 @@ import type { CallableOutput } from '@/domain/api/contracts';
 import type { ShareLink } from '@/domain/result/shareLink';
 import { useAsyncAction } from '../useAsyncAction';
 import { useAsyncValue, type AsyncValue } from '../useAsyncValue';
-import { useErrorToast } from '../useErrorToast';
 import { useServices } from '../useServices';
 import { useSavedResults } from './useSavedResults';
 
@@ -13,8 +12,8 @@ interface ShareLinks {
   firstPage: AsyncValue<LinkPage>;
   /** The loaded links. A link to a saved result has that result's name. */
   links: ShareLink[];
-  isLoadingMore: boolean;
-  loadMore(): void;
+  nextPageStatus: 'idle' | 'loading' | 'failed';
+  loadNextPage(): void;
   revokeLink(token: string): Promise<void>;
 }
 
@@ -39,25 +38,28 @@ export function useShareLinks(): ShareLinks {
       .map((link) => ({ ...link, name: savedNames.get(link.runId) ?? link.name }));
   }, [pages, revokedTokens, savedResults]);
 
-  const nextPage = useAsyncAction(async (): Promise<void> => {
-    const lastPage = pages.at(-1);
-    const lastLink = lastPage?.links.at(-1);
-    if (!lastPage?.hasMore || !lastLink) return;
-    const { createdAt, token } = lastLink;
+  const nextPage = useAsyncAction(async ({ createdAt, token }: ShareLink): Promise<void> => {
     const page = await api.call('listShares', { after: { createdAt, token } });
     setLaterPages((current) => [...current, page]);
-  }, useErrorToast());
+  });
+
+  function loadNextPage(): void {
+    const lastPage = pages.at(-1);
+    const lastLink = lastPage?.links.at(-1);
+    if (lastPage?.hasMore && lastLink) void nextPage.run(lastLink);
+  }
 
   async function revokeLink(token: string): Promise<void> {
     await api.call('revokeShare', { token });
     setRevokedTokens((current) => [...current, token]);
   }
 
+  const settledStatus = nextPage.error ? 'failed' : 'idle';
   return {
     firstPage,
     links,
-    isLoadingMore: nextPage.isPending,
-    loadMore: nextPage.run,
+    nextPageStatus: nextPage.isPending ? 'loading' : settledStatus,
+    loadNextPage,
     revokeLink,
   };
 }

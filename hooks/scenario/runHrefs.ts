@@ -1,8 +1,11 @@
 import type { Href } from 'expo-router';
 import type { ListedRun } from '@/domain/scenario/trackedRun';
 
-/** Opens the composer with the scenario and portfolio of `run`. */
-export function getComposerHref({ portfolioId, prompt }: ListedRun): Href {
+/** Opens the composer with a run's scenario and portfolio. */
+export function getComposerHref({
+  portfolioId,
+  prompt,
+}: Pick<ListedRun, 'portfolioId' | 'prompt'>): Href {
   return { pathname: '/scenario/new', params: { portfolioId, prompt } };
 }
 

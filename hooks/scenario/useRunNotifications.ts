@@ -7,7 +7,7 @@ import type { RunState, RunStore } from '@/stores/runs/runStore';
 import { getRunHref } from './runHrefs';
 
 export function showOutcomeToast(run: TrackedRun): void {
-  const action = { label: 'Open', onPress: () => router.push(getRunHref(run)) };
+  const action = { label: 'Open', onPress: () => router.navigate(getRunHref(run)) };
   if (run.status === 'succeeded') {
     showToast({ tone: 'success', message: `“${getRunTitle(run)}” is ready`, action });
   } else if (run.status === 'failed') {

@@ -4,7 +4,6 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { findMatchingPreset, hasTypedText } from '@/domain/scenario/presetMatch';
 import {
   MAX_PROMPT_LENGTH,
-  presetKeySchema,
   PRESETS,
   promptSchema,
   type PresetKey,
@@ -12,7 +11,7 @@ import {
 import { showToast } from '@/lib/toast';
 import { usePortfolios } from '../usePortfolios';
 
-type ComposerParams = { portfolioId?: string; prompt?: string; presetKey?: string };
+type ComposerParams = { portfolioId?: string; prompt?: string };
 
 export interface ScenarioForm {
   portfolios: Portfolio[];
@@ -31,16 +30,11 @@ export interface ScenarioForm {
   validatePrompt(): string | null;
 }
 
-function getInitialPrompt({ prompt, presetKey }: ComposerParams): string {
-  const validPresetKey = presetKeySchema.safeParse(presetKey).data;
-  return prompt ?? (validPresetKey ? PRESETS[validPresetKey].prompt : '');
-}
-
 /** Holds the composer's fields, which start from the route's parameters. */
 export function useScenarioForm(): ScenarioForm {
   const params = useLocalSearchParams<ComposerParams>();
   const portfolios = usePortfolios();
-  const initialPrompt = getInitialPrompt(params);
+  const initialPrompt = params.prompt ?? '';
   const [portfolioId, selectPortfolio] = useState(params.portfolioId);
   const [prompt, setPrompt] = useState(initialPrompt);
   const [hasSubmitted, setHasSubmitted] = useState(false);

@@ -9,9 +9,11 @@ it('acceptance 5: the Rate spike preset projects both holdings with their reason
 
   await pressControl('radio', 'Rate spike');
   await pressButton('Analyse');
-  await pressButton(/^BHP.*, (up|down|flat) .*%, confidence (100|\d\d?) out of 100/);
-  await pressButton(/^CBA.*, (up|down|flat) .*%, confidence (100|\d\d?) out of 100/);
+  await pressButton(/ASX · BHP Group/);
+  await pressButton(/ASX · Commonwealth Bank/);
 
+  expect(screen.getAllByLabelText(/^(up|down|flat) .*%$/)).toHaveLength(2);
+  expect(screen.getAllByText(/^(100|\d\d?) confidence$/)).toHaveLength(2);
   expect(screen.getAllByText('Why')).toHaveLength(2);
   expect(screen.getAllByText('Evidence')).toHaveLength(2);
   expect(screen.getAllByText('Thesis breaks if')).toHaveLength(2);

@@ -8,7 +8,7 @@ it('acceptance 9: the app opens a link signed out without private data, until it
 
   const page = await openApp({ path: `/s/${token}` });
 
-  await page.getByRole('button', { name: /^BHP on ASX/ }).waitFor();
+  await page.getByRole('button', { name: /ASX · BHP Group/ }).waitFor();
   expect(await page.locator('body').innerText()).not.toMatch(/A\$|Long term|@/);
 
   await createTestServer({ firestore: getAppFirestore() }).call(user.id, 'revokeShare', { token });

@@ -68,7 +68,9 @@ describe('Result', () => {
   it('explains that an uncached result needs a connection', async () => {
     await openResult('', { isOnline: false });
 
-    expect(await screen.findByText(/isn’t on your phone yet/)).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Connect to the internet to see this result.'),
+    ).toBeOnTheScreen();
   });
 
   it('leads from an unknown result to Scenarios', async () => {
@@ -90,7 +92,6 @@ describe('Result', () => {
       expect.objectContaining({
         portfolioId: result.portfolioSnapshot.id,
         prompt: result.prompt,
-        presetKey: 'rateSpike',
       }),
     );
   });

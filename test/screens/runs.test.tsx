@@ -153,11 +153,13 @@ describe('Scenarios', () => {
       runs: [buildSucceededRun(buildResult({ portfolio }))],
     });
     await pressButton('Run again: Rate spike');
-    await pressButton('Portfolio, Long term');
+    await pressButton(/^Portfolio, Long term/);
     await pressControl('radio', 'Banks');
-    await screen.findByRole('button', { name: 'Portfolio, Banks' });
+    await screen.findByRole('button', { name: /^Portfolio, Banks/ });
     await pressButton('Analyse');
 
-    expect(await screen.findByRole('button', { name: /^CBA on ASX,/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /ASX · Commonwealth Bank/ }),
+    ).toBeOnTheScreen();
   });
 });

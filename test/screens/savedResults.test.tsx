@@ -51,7 +51,10 @@ describe('Saved', () => {
     await openSavedTab('A', 'B', 'C', 'D', 'E');
     await pressButton('Select results to compare');
 
-    for (const name of [/^A,/, /^B,/, /^C,/, /^D,/]) await pressControl('checkbox', name);
+    await pressControl('checkbox', /^A,/);
+    await pressControl('checkbox', /^B,/);
+    await pressControl('checkbox', /^C,/);
+    await pressControl('checkbox', /^D,/);
 
     expect(screen.getByRole('checkbox', { name: /^E,/ })).toBeDisabled();
   });
@@ -193,7 +196,7 @@ describe('a link', () => {
     const { user, token } = await seedUserWithLink();
     const path = `/s/${token}`;
     await renderApp({ user: isSignedIn ? user : undefined, hasAcceptedDisclaimer, path });
-    await screen.findByRole('button', { name: /^BHP on ASX/ });
+    await screen.findByRole('button', { name: /ASX · BHP Group/ });
 
     await pressButton('Get the app');
 
@@ -213,6 +216,6 @@ describe('a link', () => {
 
     await app.setOnline(true);
 
-    expect(await screen.findByRole('button', { name: /^BHP on ASX/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /ASX · BHP Group/ })).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import type { CallableName } from '@/domain/api/contracts';
 import type { ErrorCode } from '@/domain/errors';
 import { findSeriousViolations } from '../support/accessibility';
@@ -12,11 +12,18 @@ const VIEWPORTS = [
 /** Longer than the app's longest transition. JavaScript animations emit no event to wait for. */
 const SETTLE_MS = 450;
 
-/** Saves `screenshots/{width}x{height}/{name}.png` at each size, and checks the state with axe. */
-export async function captureState(page: Page, name: string) {
+/**
+ * Saves `screenshots/{width}x{height}/{name}.png` at each size, and checks the state with axe.
+ * `topElement` is scrolled to the top of each picture.
+ */
+export async function captureState(page: Page, name: string, topElement?: Locator) {
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(SETTLE_MS);
+    await topElement?.evaluate((element) => {
+      element.style.scrollMarginTop = '16px';
+      element.scrollIntoView();
+    });
     await saveScreenshot(page, `${viewport.width}x${viewport.height}/${name}`);
   }
   expect(await findSeriousViolations(page)).toEqual([]);

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
 import { CompareButton } from '@/components/saved/CompareButton';
 import { ResultSummaryList } from '@/components/saved/ResultSummaryList';
 import { SavedHeader } from '@/components/saved/SavedHeader';
@@ -8,9 +7,9 @@ import { SavedListNotice } from '@/components/saved/SavedListNotice';
 import { SavedListPlaceholder } from '@/components/saved/SavedListPlaceholder';
 import { SavedResultMenu } from '@/components/saved/SavedResultMenu';
 import { useRunSelection } from '@/components/saved/useRunSelection';
+import { ListRefreshControl } from '@/components/ui/ListRefreshControl';
 import { Screen } from '@/components/ui/Screen';
 import { screenStyles } from '@/components/ui/screenStyles';
-import { colors } from '@/constants/colors';
 import { MAX_COMPARED_COUNT } from '@/domain/result/comparison';
 import { useAndroidBack } from '@/hooks/account/useAndroidBack';
 import { useSavedResults, useSavedResultsStatus } from '@/hooks/saved/useSavedResults';
@@ -92,11 +91,7 @@ export default function SavedScreen(): ReactElement {
           : { onPress: openResult, onLongPress: startSelectingWith, onOpenMenu: setMenuRunId })}
         contentContainerStyle={screenStyles.content}
         refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            tintColor={colors.textSecondary}
-            onRefresh={refresh.run}
-          />
+          <ListRefreshControl refreshing={refresh.isPending} onRefresh={refresh.run} />
         }
         ListHeaderComponent={
           savedResults.length > 0 ? (

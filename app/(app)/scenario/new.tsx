@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
-import type { ReactElement } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { FxFootnote } from '@/components/portfolio/FxFootnote';
 import { FxNotice } from '@/components/portfolio/FxNotice';
@@ -21,7 +21,6 @@ import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';
 import { useSyncNotices } from '@/hooks/portfolio/useSyncNotices';
 import { getRunHref } from '@/hooks/scenario/runHrefs';
 import { useScenarioForm, type ScenarioForm } from '@/hooks/scenario/useScenarioForm';
-import { useScrollToField } from '@/hooks/scenario/useScrollToField';
 import { useAccount } from '@/hooks/useAccount';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useOnlineAction } from '@/hooks/useOnlineAction';
@@ -36,7 +35,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
   const account = useAccount();
   const fxNotice = useFxNotice();
   const { isOnline, rejectedEdits, onDismissRejectedEdit } = useSyncNotices();
-  const { scrollRef, measureField, scrollToField } = useScrollToField();
+  const promptRef = useRef<TextInput>(null);
   const isPromptInHistory = trackedRuns.some(
     (run) => isListedInHistory(run) && run.prompt === form.prompt.trim(),
   );
@@ -44,7 +43,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
 
   const analyse = useOnlineAction((): void => {
     const prompt = form.validatePrompt();
-    if (prompt === null) return scrollToField();
+    if (prompt === null) return promptRef.current?.focus();
     Keyboard.dismiss();
     hideToast();
     const runId = runStore.getState().startRun({
@@ -71,7 +70,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
   );
 
   return (
-    <Screen kind="pushed" scrollRef={scrollRef} footer={footer}>
+    <Screen kind="pushed" footer={footer}>
       <PortfolioChooser
         portfolios={form.portfolios}
         portfolio={portfolio}
@@ -89,9 +88,12 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
       />
       <FxNotice {...fxNotice} portfolios={[portfolio]} />
       <PresetChips selectedKey={form.presetKey} onSelect={form.selectPreset} />
-      <View onLayout={measureField}>
-        <PromptField prompt={form.prompt} error={form.promptError} onChange={form.setPrompt} />
-      </View>
+      <PromptField
+        ref={promptRef}
+        prompt={form.prompt}
+        error={form.promptError}
+        onChange={form.setPrompt}
+      />
       <View>
         <PriceAgeNotice
           holdings={portfolio.holdings}

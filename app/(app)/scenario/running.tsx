@@ -29,7 +29,9 @@ export default function RunningScreen(): ReactElement {
           isOnline={isOnline}
           onRetry={retry}
           onEditScenario={editScenario}
-          onUpgrade={canUpgrade ? () => router.push('/paywall?reason=quota_exceeded') : undefined}
+          onUpgrade={
+            canUpgrade ? () => router.navigate('/paywall?reason=quota_exceeded') : undefined
+          }
         />
       )}
       {!run && isHydrated && (

@@ -10,18 +10,12 @@ import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { Screen } from '@/components/ui/Screen';
 import type { ScenarioResult } from '@/domain/result/result';
 import type { ResultView } from '@/domain/result/resultView';
+import { getComposerHref } from '@/hooks/scenario/runHrefs';
 import { useResultActions } from '@/hooks/useResultActions';
 import { useResultNavigation } from '@/hooks/useResultNavigation';
 import { useRouteResult } from '@/hooks/useRouteResult';
 
 type LoadedResultProps = { result: ScenarioResult; view: ResultView };
-
-function openComposer({ portfolioSnapshot, prompt, presetKey }: ScenarioResult): void {
-  router.push({
-    pathname: '/scenario/new',
-    params: { portfolioId: portfolioSnapshot.id, prompt, ...(presetKey && { presetKey }) },
-  });
-}
 
 function LoadedResult({ result, view }: LoadedResultProps): ReactElement {
   const navigation = useResultNavigation(result.runId);
@@ -32,7 +26,10 @@ function LoadedResult({ result, view }: LoadedResultProps): ReactElement {
     label: 'Run again',
     icon: 'refresh-cw',
     description: 'The same scenario, with today’s holdings',
-    onPress: () => openComposer(result),
+    onPress: () =>
+      router.navigate(
+        getComposerHref({ portfolioId: result.portfolioSnapshot.id, prompt: result.prompt }),
+      ),
   };
 
   return (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import type { ErrorCode } from '@/domain/errors';
-import { ErrorState } from '../ui/ErrorState';
+import { ErrorState } from './ErrorState';
 
 export interface LoadFailureProps {
   /** What failed to load, as it reads in a sentence: `your links`. */
@@ -12,6 +12,7 @@ export interface LoadFailureProps {
   onRetry(): void;
 }
 
+/** Replaces content that is neither cached nor reachable. */
 export function LoadFailure({
   subject,
   errorCode,
