@@ -60,6 +60,8 @@ function createNativeProject(platform) {
 module.exports = {
   // The emulators, Metro and Chromium need the remaining cores.
   maxWorkers: '50%',
+  // A function's first call starts a process, and a first render may transform modules.
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

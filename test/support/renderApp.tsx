@@ -36,6 +36,11 @@ interface Device {
 const routes = getMockContext(ROUTES_DIRECTORY);
 routes.keys().forEach(routes);
 
+// The app runs on real timers and real responses, which update it between a test's `act` scopes.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(closeApp);
 
 async function closeApp() {

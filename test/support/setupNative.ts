@@ -47,4 +47,9 @@ jest.mock('react-native-draggable-flatlist', () =>
   jest.requireActual('react-native-draggable-flatlist/src'),
 );
 
+// react-native-draggable-flatlist reads this export, whose getter prints a deprecation warning.
+Object.defineProperty(jest.requireActual('react-native'), 'InteractionManager', {
+  value: jest.requireActual('react-native/Libraries/Interaction/InteractionManager').default,
+});
+
 configure({ asyncUtilTimeout: 30_000 });
