@@ -82,6 +82,35 @@ it.each([
   expect(openURL).toHaveBeenLastCalledWith(expect.stringMatching(expectedUrl));
 });
 
+describe('Restore purchases', () => {
+  it('says when there is nothing to restore', async () => {
+    await openAccount();
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByText(/no subscription to restore/)).toBeOnTheScreen();
+  });
+
+  it('shows the restored plan', async () => {
+    const { app, user } = await openAccount();
+    await app.services.billing.purchase('pro_annual', user.id);
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByRole('heading', { name: 'Squall Pro' })).toBeOnTheScreen();
+  });
+
+  it('says when the store is unavailable', async () => {
+    const { app } = await openAccount();
+    const error = new AppError('store_unavailable', 'Simulated failure');
+    jest.spyOn(app.services.billing, 'restore').mockRejectedValue(error);
+
+    await pressButton('Restore purchases');
+
+    expect(await screen.findByText('The store isn’t available right now.')).toBeOnTheScreen();
+  });
+});
+
 describe('sign-out', () => {
   it('removes the user’s data from the device', async () => {
     const { app, user } = await openAccount();
