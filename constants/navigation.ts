@@ -1,6 +1,5 @@
 import { DarkTheme, type NativeStackNavigationOptions, type Theme } from 'expo-router';
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from './colors';
 import { spacing } from './layout';
@@ -30,8 +29,7 @@ export const stackScreenOptions: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: colors.background },
 };
 
-export function useTabScreenOptions(): BottomTabNavigationOptions {
-  const insets = useSafeAreaInsets();
+export function createTabScreenOptions(bottomInset: number): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarActiveTintColor: colors.actionText,
@@ -40,7 +38,7 @@ export function useTabScreenOptions(): BottomTabNavigationOptions {
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: typography.captionStrong,
     tabBarStyle: {
-      height: TAB_BAR_HEIGHT + insets.bottom,
+      height: TAB_BAR_HEIGHT + bottomInset,
       paddingTop: spacing.xxs,
       backgroundColor: colors.tabBar,
       borderTopColor: colors.divider,

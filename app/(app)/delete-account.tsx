@@ -59,7 +59,7 @@ export default function DeleteAccountScreen(): ReactElement {
       <Stack.Screen options={{ title: 'Delete account' }} />
       <View>
         <AppText variant="bodyLarge" tone="secondary">
-          This permanently deletes your Squall account.
+          This deletes your account permanently.
         </AppText>
         {!!email && <AppText variant="rowTitle">{email}</AppText>}
       </View>

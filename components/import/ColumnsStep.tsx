@@ -35,6 +35,9 @@ export function ColumnsStep({ table, onSubmit }: ColumnsStepProps): ReactElement
       <AppText role="heading" variant="heading">
         Which column is which?
       </AppText>
+      <AppText variant="bodyLarge" tone="secondary">
+        Ticker and quantity are required. The rest are optional.
+      </AppText>
       {FIELDS.map(({ field, label, isRequired }) => (
         <ChoiceField<number | undefined>
           key={field}

@@ -51,6 +51,7 @@ export function PreviewStep({
   const exposures = [{ baseCurrency, holdings: selection.rows.map(({ draft }) => draft) }];
 
   function renderFooter(): ReactElement {
+    if (rows.length === 0) return <Button label="Change columns" onPress={onChangeColumns} />;
     if (selection.excessCount > 0) {
       const message = `That’s more than ${MAX_HOLDING_COUNT}. Untick ${formatCount(selection.excessCount, 'new holding')} to import.`;
       return <Banner tone="error" message={message} />;
@@ -92,20 +93,22 @@ export function PreviewStep({
                 onAnswer={(answer) => preview.answerQuestion(question.key, answer)}
               />
             ))}
-            <SectionHeader
-              title="Holdings"
-              action={
-                // Reading the file again would discard the corrections.
-                !preview.hasCorrections && (
-                  <Button
-                    variant="text"
-                    size="compact"
-                    label="Change columns"
-                    onPress={onChangeColumns}
-                  />
-                )
-              }
-            />
+            {rows.length > 0 && (
+              <SectionHeader
+                title="Holdings"
+                action={
+                  // Reading the file again would discard the corrections.
+                  !preview.hasCorrections && (
+                    <Button
+                      variant="text"
+                      size="compact"
+                      label="Change columns"
+                      onPress={onChangeColumns}
+                    />
+                  )
+                }
+              />
+            )}
           </View>
         }
         renderItem={({ item, index }) => (

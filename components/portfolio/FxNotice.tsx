@@ -57,7 +57,7 @@ export function FxNotice({
     <Banner
       tone="warning"
       title="Stale rates"
-      message={`Values use exchange rates from ${formatDateTime(fxRates.fetchedAt, locale, now)}.`}
+      message={`Values use rates from ${formatDateTime(fxRates.fetchedAt, locale, now)}.`}
       action={action}
     />
   );

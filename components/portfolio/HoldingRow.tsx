@@ -5,10 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { colors } from '@/constants/colors';
 import { iconSizes, sizes, spacing } from '@/constants/layout';
-import { describeListing, describePosition } from '@/domain/portfolio/holdingText';
-import { useLocale } from '@/hooks/useLocale';
 import { HoldingRowContent, type HoldingRowContentProps } from './HoldingRowContent';
-import { PENDING_LABEL } from './PendingMarker';
 import { SwipeToDelete } from './SwipeToDelete';
 
 /** Long enough that a scroll which starts on the handle does not pick up the row. */
@@ -34,17 +31,8 @@ export const HoldingRow = memo(function HoldingRow({
   onDelete,
   ...contentProps
 }: HoldingRowProps): ReactElement {
-  const locale = useLocale();
-  const { holding, valueText, weightText, isPending } = contentProps;
+  const { holding } = contentProps;
   const isFirst = index === 0;
-  const labelParts = [
-    holding.ticker,
-    describeListing(holding),
-    describePosition(holding, locale),
-    valueText,
-    weightText,
-    isPending && PENDING_LABEL,
-  ];
   const accessibilityActions = [
     ...(isFirst ? [] : [{ name: 'moveUp', label: 'Move up' }]),
     ...(isLast ? [] : [{ name: 'moveDown', label: 'Move down' }]),
@@ -63,7 +51,6 @@ export const HoldingRow = memo(function HoldingRow({
         {(isSwiped) => (
           <View style={[styles.row, isDragging && styles.dragging]}>
             <PressableSurface
-              aria-label={labelParts.filter(Boolean).join(', ')}
               accessibilityHint="Opens the holding for editing"
               accessibilityActions={accessibilityActions}
               onAccessibilityAction={runAccessibilityAction}

@@ -11,6 +11,10 @@ import { PendingMarker } from './PendingMarker';
 /** Below this window width, at the default text size, the figures need the tile's space. */
 const MIN_WIDTH_WITH_TILE = 385;
 
+/** At the default text size, the width of `NASDAQ · Stock` and of one character of a ticker. */
+const LISTING_WIDTH = 96;
+const TICKER_CHARACTER_WIDTH = 13;
+
 export type HoldingRowContentProps = HoldingFigures & { isPending: boolean };
 
 export function HoldingRowContent({
@@ -21,6 +25,7 @@ export function HoldingRowContent({
 }: HoldingRowContentProps): ReactElement {
   const locale = useLocale();
   const { width, fontScale } = useWindowDimensions();
+  const minListingWidth = Math.max(LISTING_WIDTH, holding.ticker.length * TICKER_CHARACTER_WIDTH);
 
   return (
     <>
@@ -29,7 +34,7 @@ export function HoldingRowContent({
       )}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <View style={styles.listing}>
+          <View style={[styles.listing, { flexBasis: minListingWidth * fontScale }]}>
             <AppText variant="rowTitle">{holding.ticker}</AppText>
             <AppText variant="caption" tone="secondary" style={styles.shrinkable}>
               {describeListing(holding)}
@@ -53,14 +58,13 @@ export function HoldingRowContent({
   );
 }
 
-// A line wraps when its two sides do not fit, so no figure is ever truncated.
+// When a line is too long, the exchange wraps first and then the value. Nothing is truncated.
 const styles = StyleSheet.create({
   lines: { flex: 1, gap: spacing.xxs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
     columnGap: spacing.xs,
   },
   listing: {

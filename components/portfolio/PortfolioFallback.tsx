@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadFailure, type LoadFailureProps } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
-import { LoadFailure, type LoadFailureProps } from './LoadFailure';
 
-export type PortfolioFallbackProps = LoadFailureProps & {
+export type PortfolioFallbackProps = Omit<LoadFailureProps, 'subject'> & {
   loadStatus: 'loading' | 'failed' | 'ready';
   onShowPortfolios: () => void;
 };
@@ -18,7 +18,7 @@ export function PortfolioFallback({
   return (
     <Screen kind="pushed">
       {loadStatus === 'loading' && <SkeletonList label="Loading portfolio" />}
-      {loadStatus === 'failed' && <LoadFailure {...failureProps} />}
+      {loadStatus === 'failed' && <LoadFailure subject="your portfolio" {...failureProps} />}
       {loadStatus === 'ready' && (
         <EmptyState
           icon="search"

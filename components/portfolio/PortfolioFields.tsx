@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextField } from '@/components/ui/TextField';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
+import type { PortfolioDetails } from '@/domain/portfolio/portfolio';
 import { CurrencyField } from './CurrencyField';
-
-type PortfolioDetails = Pick<Portfolio, 'name' | 'baseCurrency'>;
 
 export type PortfolioFieldsProps = {
   details: PortfolioDetails;

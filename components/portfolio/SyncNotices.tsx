@@ -64,7 +64,7 @@ export function SyncNotices({
         <Banner
           key={rejectedEdit.id}
           tone="error"
-          title={`Not saved: ${ERROR_MESSAGES[rejectedEdit.errorCode]}`}
+          title={`Not saved. ${ERROR_MESSAGES[rejectedEdit.errorCode]}`}
           message={describeEdit(rejectedEdit, locale)}
           onDismiss={() => onDismissRejectedEdit(rejectedEdit.id)}
         />

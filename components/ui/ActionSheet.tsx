@@ -41,9 +41,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
               <ListRow
                 key={index}
                 role={isSelected === undefined ? 'button' : 'radio'}
-                aria-label={label}
                 aria-checked={isSelected}
-                accessibilityHint={description}
                 title={label}
                 titleTone={tone}
                 subtitle={description}

@@ -15,6 +15,6 @@ it('lists what was typed for a holding', () => {
   const edit = { kind: 'upsertHoldings', holdings: [buildHolding({ note: 'Gift' })] };
 
   expect(describeEdit({ edit, portfolioName: 'Core' }, 'en-AU')).toBe(
-    'Save to “Core”\nBHP on ASX: 10 × 45.00\u00a0AUD (Gift)',
+    'Your changes to “Core”:\nBHP on ASX: 10 × 45.00\u00a0AUD (Gift)',
   );
 });

@@ -22,7 +22,7 @@ export function describeEdit(
       return `Delete ${target}`;
     case 'upsertHoldings':
       return [
-        `Save to ${target}`,
+        `Your changes to ${target}:`,
         ...edit.holdings.map((holding) => describeHolding(holding, locale)),
       ].join('\n');
     case 'deleteHolding':

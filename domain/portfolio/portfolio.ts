@@ -31,3 +31,6 @@ export const portfolioSchema = z.object({
 });
 
 export type Portfolio = z.infer<typeof portfolioSchema>;
+
+/** The fields that the user edits in the portfolio form. */
+export type PortfolioDetails = Pick<Portfolio, 'name' | 'baseCurrency'>;

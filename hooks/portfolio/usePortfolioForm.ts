@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { listBaseCurrencies } from '@/domain/portfolio/currencyOptions';
 import { MAX_NAME_LENGTH, nameSchema } from '@/domain/name';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
+import type { PortfolioDetails } from '@/domain/portfolio/portfolio';
 import { playErrorHaptic } from '@/lib/haptics';
 import { useFxRates } from '../useFxRates';
-
-type PortfolioDetails = Pick<Portfolio, 'name' | 'baseCurrency'>;
 
 interface PortfolioForm {
   /** The props of `PortfolioFields`. */

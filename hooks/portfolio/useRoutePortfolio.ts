@@ -12,7 +12,7 @@ interface RoutePortfolio {
   fallbackProps: {
     loadStatus: SyncStatus['loadStatus'];
     isOnline: boolean;
-    errorCode: ErrorCode | null;
+    errorCode: ErrorCode;
     isRetrying: boolean;
     onRetry: () => void;
     onShowPortfolios: () => void;
@@ -29,7 +29,7 @@ export function useRoutePortfolio(): RoutePortfolio {
     fallbackProps: {
       loadStatus,
       isOnline: useIsOnline(),
-      errorCode: syncErrorCode,
+      errorCode: syncErrorCode ?? 'internal',
       isRetrying: isRefreshing,
       onRetry: refresh,
       onShowPortfolios: () => router.dismissTo('/'),

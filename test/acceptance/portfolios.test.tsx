@@ -22,7 +22,7 @@ it('acceptance 3: 10 BHP at 45 AUD shows A$450.00 and a weight of 100%', async (
   await fillFields({ Ticker: 'BHP', Quantity: '10', 'Unit price': '45' });
   await pressButton('Save holding');
 
-  const row = within(await screen.findByRole('button', { name: /^BHP, ASX/ }));
+  const row = within(await screen.findByRole('button', { name: 'BHP' }));
   expect(row.getByText('A$450.00')).toBeOnTheScreen();
   expect(row.getByText('100%')).toBeOnTheScreen();
 });
@@ -37,6 +37,6 @@ it('acceptance 4: a US$100 holding shows A$150.00 when the FX cache holds AUD 1.
   // The emulated functions fill the FX cache from dev/functions/fakeFxFeed.ts, where AUD is 1.5.
   await renderApp({ user, path: `/portfolio/${portfolio.id}` });
 
-  const row = within(await screen.findByRole('button', { name: /^NVDA, NASDAQ/ }));
+  const row = within(await screen.findByRole('button', { name: 'NVDA' }));
   expect(await row.findByText('A$150.00')).toBeOnTheScreen();
 });

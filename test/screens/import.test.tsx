@@ -1,8 +1,8 @@
-import { screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import type { Holding } from '@/domain/portfolio/holding';
 import { buildHolding, buildHoldings, buildPortfolio } from '../builders';
 import { buildPastedLines, readSampleBytes } from '../imports';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, pressControl } from '../support/interactions';
 import { renderPortfolioApp } from '../support/portfolioApp';
 
 async function openImport(holdings: Holding[] = []) {
@@ -28,12 +28,12 @@ async function chooseFile(app, file) {
 
 async function chooseOption(fieldLabel, optionLabel) {
   await pressButton(new RegExp(`^${fieldLabel}, `));
-  await userEvent.press(await screen.findByRole('radio', { name: optionLabel }));
+  await pressControl('radio', new RegExp(`^${optionLabel}`));
   await screen.findByRole('button', { name: `${fieldLabel}, ${optionLabel}` });
 }
 
 async function toggleRow(ticker) {
-  await userEvent.press(await screen.findByRole('checkbox', { name: `Import ${ticker}` }));
+  await pressControl('checkbox', `Import ${ticker}`);
 }
 
 async function expectSaved(readHoldings, expected) {

@@ -1,7 +1,8 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { useTabScreenOptions } from '@/constants/navigation';
+import { createTabScreenOptions } from '@/constants/navigation';
 
 const TABS: readonly { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Portfolios', icon: 'pie-chart' },
@@ -11,8 +12,9 @@ const TABS: readonly { name: string; title: string; icon: IconName }[] = [
 ];
 
 export default function TabsLayout(): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <Tabs screenOptions={useTabScreenOptions()}>
+    <Tabs screenOptions={createTabScreenOptions(insets.bottom)}>
       {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AccountRow } from '@/components/account/AccountRow';
-import { PlanCard } from '@/components/account/PlanCard';
+import { PlanSummary } from '@/components/account/PlanSummary';
 import { SignOutDialog } from '@/components/account/SignOutDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -34,7 +34,7 @@ export default function AccountScreen(): ReactElement {
   function renderPlan(): ReactElement {
     if (summary) {
       return (
-        <PlanCard
+        <PlanSummary
           plan={summary.plan}
           quota={summary.quota}
           now={sync.getState().getServerTime()}

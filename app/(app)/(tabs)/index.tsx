@@ -1,25 +1,27 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { FxFootnote } from '@/components/portfolio/FxFootnote';
 import { FxNotice } from '@/components/portfolio/FxNotice';
-import { LoadFailure } from '@/components/portfolio/LoadFailure';
 import { PortfolioCard } from '@/components/portfolio/PortfolioCard';
 import { PortfolioListSkeleton } from '@/components/portfolio/PortfolioListSkeleton';
 import { SyncNotices } from '@/components/portfolio/SyncNotices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRefreshControl } from '@/components/ui/ListRefreshControl';
+import { LoadFailure } from '@/components/ui/LoadFailure';
 import { Screen } from '@/components/ui/Screen';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { LIST_WINDOW_SIZE, spacing } from '@/constants/layout';
 import { PLAN_LIMITS } from '@/domain/account/account';
 import { useFxNotice } from '@/hooks/portfolio/useFxNotice';
 import { useRefresh } from '@/hooks/portfolio/useRefresh';
 import { useSyncNotices } from '@/hooks/portfolio/useSyncNotices';
 import { useAccount } from '@/hooks/useAccount';
 import { usePortfolios } from '@/hooks/usePortfolios';
+
+const SUBTITLE = 'Prices as you entered them';
 
 const cardNavigation = {
   onOpen: (portfolioId: string) => router.navigate(`/portfolio/${portfolioId}`),
@@ -45,13 +47,22 @@ export default function PortfoliosScreen(): ReactElement {
 
   if (loadStatus !== 'ready') {
     return (
-      <Screen kind="tab" header={<TabHeader title="Portfolios" />}>
+      <Screen
+        kind="tab"
+        header={
+          <TabHeader
+            title="Portfolios"
+            subtitle={loadStatus === 'loading' ? SUBTITLE : undefined}
+          />
+        }
+      >
         {loadStatus === 'loading' ? (
           <PortfolioListSkeleton />
         ) : (
           <LoadFailure
+            subject="your portfolios"
             isOnline={isOnline}
-            errorCode={syncErrorCode}
+            errorCode={syncErrorCode ?? 'internal'}
             isRetrying={isRefreshing}
             onRetry={refresh}
           />
@@ -67,7 +78,7 @@ export default function PortfoliosScreen(): ReactElement {
       header={
         <TabHeader
           title="Portfolios"
-          subtitle={portfolios.length > 0 ? 'Prices as you entered them' : undefined}
+          subtitle={portfolios.length > 0 ? SUBTITLE : undefined}
           action={<Button size="compact" icon="plus" label="New" onPress={startNewPortfolio} />}
         />
       }
@@ -75,17 +86,10 @@ export default function PortfoliosScreen(): ReactElement {
       <FlatList
         data={portfolios}
         keyExtractor={({ id }) => id}
+        windowSize={LIST_WINDOW_SIZE}
         indicatorStyle="white"
         contentContainerStyle={[screenStyles.content, styles.content]}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={colors.textSecondary}
-            colors={[colors.actionText]}
-            progressBackgroundColor={colors.raised}
-          />
-        }
+        refreshControl={<ListRefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
         ListHeaderComponentStyle={styles.notices}
         ListHeaderComponent={
           <>

@@ -40,14 +40,16 @@ function HoldingEditor({ portfolio, original }: HoldingEditorProps): ReactElemen
   const isNoteTooLong = form.note.length > MAX_NOTE_LENGTH;
 
   function saveHolding(): void {
-    if (original && !hasChanges) return router.back();
+    if (original && !hasChanges) return submission.leaveScreen(router.back);
     const holding = validation.validateHolding();
     if (holding) {
       submission.submitEdit(
         { kind: 'upsertHoldings', portfolioId, holdings: [holding] },
         router.back,
       );
-    } else if (!isNoteTooLong) {
+    } else if (isNoteTooLong) {
+      scrollRef.current?.scrollToEnd();
+    } else {
       scrollRef.current?.scrollTo({ y: 0 });
     }
   }

@@ -82,13 +82,15 @@ function ImportFlow({ portfolio }: { portfolio: Portfolio }): ReactElement {
     }
   }
 
-  const restartButton = (
-    <IconButton icon="rotate-ccw" label="Start again" onPress={() => setIsRestartVisible(true)} />
-  );
+  function renderRestartButton(): ReactElement {
+    return (
+      <IconButton icon="rotate-ccw" label="Start again" onPress={() => setIsRestartVisible(true)} />
+    );
+  }
 
   return (
     <>
-      <Stack.Screen options={{ headerRight: () => isSourceRead && restartButton }} />
+      <Stack.Screen options={{ headerRight: isSourceRead ? renderRestartButton : undefined }} />
       {renderStep()}
       <ConfirmDialog {...submission.discardDialogProps} />
       <ConfirmDialog

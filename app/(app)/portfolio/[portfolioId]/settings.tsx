@@ -15,7 +15,7 @@ function SettingsForm({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const submission = useEditSubmission(form.hasChanges);
 
   function saveDetails(): void {
-    if (!form.hasChanges) return router.back();
+    if (!form.hasChanges) return submission.leaveScreen(router.back);
     const details = form.validateDetails();
     if (!details) return;
     submission.submitEdit(

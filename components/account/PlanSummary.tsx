@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { spacing } from '@/constants/layout';
-import { PLAN_LIMITS, type Plan } from '@/domain/account/account';
+import type { Plan } from '@/domain/account/account';
 import type { Quota } from '@/domain/account/quota';
 import { formatDateTime } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
@@ -16,14 +16,14 @@ const PLAN_DETAILS = {
   pro: { name: 'Squall Pro', portfolios: 'Unlimited portfolios', icon: 'star', tone: 'ai' },
 } as const;
 
-export interface PlanCardProps {
+export interface PlanSummaryProps {
   plan: Plan;
   quota: Quota;
   now: Date;
   onUpgrade(): void;
 }
 
-export function PlanCard({ plan, quota, now, onUpgrade }: PlanCardProps): ReactElement {
+export function PlanSummary({ plan, quota, now, onUpgrade }: PlanSummaryProps): ReactElement {
   const locale = useLocale();
   const { name, portfolios, icon, tone } = PLAN_DETAILS[plan];
 
@@ -35,9 +35,7 @@ export function PlanCard({ plan, quota, now, onUpgrade }: PlanCardProps): ReactE
           <AppText role="heading" variant="section">
             {name}
           </AppText>
-          <AppText variant="caption" tone="secondary">
-            {`${portfolios} · ${PLAN_LIMITS[plan].monthlyAnalysisCount} analyses a month`}
-          </AppText>
+          <AppText tone="secondary">{portfolios}</AppText>
         </View>
       </View>
       <View style={styles.quota}>
