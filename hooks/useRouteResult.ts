@@ -21,10 +21,12 @@ type RouteResult =
 /** Loads the result of the route's `runId` from memory, the device cache or the server. */
 export function useRouteResult(): RouteResult {
   const { runId } = useLocalSearchParams<{ runId: string }>();
-  const { loadResult, getLoadedResult } = useUserStores().results.getState();
+  const { results } = useUserStores();
   const isOnline = useIsOnline();
-  const state = useAsyncValue(useCallback(() => loadResult(runId), [loadResult, runId]));
-  const result = state.status === 'ready' ? state.value : getLoadedResult(runId);
+  const state = useAsyncValue(
+    useCallback(() => results.getState().loadResult(runId), [results, runId]),
+  );
+  const result = state.status === 'ready' ? state.value : results.getState().getLoadedResult(runId);
   const view = useMemo(() => result && createResultView(result), [result]);
 
   if (result && view) return { isReady: true, result, view };

@@ -25,7 +25,13 @@ export default function SharedResultScreen(): ReactElement {
       kind="pushed"
       isScrollable={view === null}
       header={view && <DisclaimerBanner />}
-      footer={<Button label="Get the app" onPress={() => router.dismissTo(entryRoute)} />}
+      footer={
+        <Button
+          variant={shared.status === 'failed' ? 'secondary' : 'primary'}
+          label="Get the app"
+          onPress={() => router.dismissTo(entryRoute)}
+        />
+      }
     >
       <Stack.Screen options={{ title: view?.assumptions.title ?? 'Shared result' }} />
       {shared.status === 'loading' && <ResultSkeleton />}

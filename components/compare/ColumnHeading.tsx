@@ -51,7 +51,7 @@ export function ColumnHeading({
           variant="caption"
           tone="secondary"
           align="center"
-          numberOfLines={1}
+          numberOfLines={detail === column.portfolioName ? 1 : undefined}
           style={styles.text}
         >
           {detail}
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: StyleSheet.hairlineWidth,
     borderLeftColor: colors.divider,
   },
-  // Proportional, tight text lets a date with its year fit the narrowest column.
+  // Proportional, tight text lets a long word fit the narrowest column.
   text: { fontVariant: ['proportional-nums'], letterSpacing: -0.4 },
 });

@@ -8,7 +8,7 @@ import { PercentText } from '@/components/ui/PercentText';
 import { screenStyles } from '@/components/ui/screenStyles';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { directionTones } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { LIST_WINDOW_SIZE, spacing } from '@/constants/layout';
 import { createBreakdownRows } from '@/domain/history/episodeBreakdown';
 import type { Episode } from '@/domain/history/episodes';
 import { calculateHistoricalReturn } from '@/domain/history/history';
@@ -36,6 +36,7 @@ export function EpisodeBreakdown({ view, episode }: EpisodeBreakdownProps): Reac
   return (
     <FlatList
       data={rows}
+      windowSize={LIST_WINDOW_SIZE}
       // No row is focusable, so a keyboard scrolls the list itself.
       tabIndex={0}
       indicatorStyle="white"

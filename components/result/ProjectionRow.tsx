@@ -54,7 +54,9 @@ export const ProjectionRow = memo(function ProjectionRow({
         <View style={styles.lines}>
           <View style={styles.line}>
             <View style={styles.title}>
-              <AppText variant="rowTitle">{ticker}</AppText>
+              <AppText variant="rowTitle" style={styles.ticker}>
+                {ticker}
+              </AppText>
               <AppText
                 variant="caption"
                 tone="secondary"
@@ -130,6 +132,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     columnGap: spacing.xs,
   },
+  ticker: { maxWidth: '100%' },
   figure: { marginLeft: 'auto' },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '35%', paddingTop: spacing.xxs },
   mark: { alignSelf: 'flex-start', marginTop: spacing.xxs },

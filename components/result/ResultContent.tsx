@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { screenStyles } from '@/components/ui/screenStyles';
+import { LIST_WINDOW_SIZE } from '@/constants/layout';
 import { getHoldingKey } from '@/domain/portfolio/holding';
 import { sortHoldings, type HoldingOrder } from '@/domain/result/resultHoldings';
 import { HoldingsHeader } from './HoldingsHeader';
@@ -36,6 +37,7 @@ export function ResultContent({ view, caption, ...callbacks }: ResultContentProp
   return (
     <FlatList
       data={holdings}
+      windowSize={LIST_WINDOW_SIZE}
       extraData={expandedKeys}
       keyExtractor={getHoldingKey}
       initialNumToRender={INITIAL_HOLDING_COUNT}

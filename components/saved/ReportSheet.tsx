@@ -48,7 +48,6 @@ export function ReportSheet({ isVisible, onSubmit, onClose }: ReportSheetProps):
     <BottomSheet
       isVisible={isVisible}
       title="Report this result"
-      subtitle="Our team will be able to read the result to review it."
       onClose={onClose}
       footer={
         <>
@@ -59,6 +58,7 @@ export function ReportSheet({ isVisible, onSubmit, onClose }: ReportSheetProps):
         </>
       }
     >
+      <AppText tone="secondary">Our team will be able to read the result to review it.</AppText>
       <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
         {reportSchema.shape.reason.options.map((option) => (
           <Chip

@@ -4,11 +4,9 @@ import { iconSizes, spacing } from '@/constants/layout';
 import { formatPercent } from '@/domain/percent';
 import type { ResultSummary } from '@/domain/result/savedResult';
 import { useLocale } from '@/hooks/useLocale';
-import { getScenarioIcon } from '../scenario/presetIcons';
+import { ScenarioSummary } from '../scenario/ScenarioSummary';
 import { GroupedRow } from '../ui/GroupedRow';
 import { IconButton } from '../ui/IconButton';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
 import { PercentText } from '../ui/PercentText';
 import { SelectionIndicator } from '../ui/SelectionIndicator';
 
@@ -40,23 +38,19 @@ export const ResultSummaryRow = memo(function ResultSummaryRow({
   const isCheckbox = isSelected !== undefined;
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast} style={styles.row}>
-      <ListRow
+      <ScenarioSummary
         role={isCheckbox ? 'checkbox' : 'button'}
-        aria-label={`${name}, ${subtitle}, ${formatPercent(overallPct, locale)}`}
+        aria-label={`${name}, ${formatPercent(overallPct, locale)}, ${subtitle}`}
         aria-checked={isSelected}
         disabled={isDisabled}
         title={name}
         subtitle={subtitle}
-        leading={
-          <>
-            {isCheckbox && <SelectionIndicator isSelected={isSelected} />}
-            <IconTile icon={getScenarioIcon(presetKey)} tone="ai" />
-          </>
-        }
-        trailing={<PercentText pct={overallPct} />}
+        presetKey={presetKey}
+        leading={isCheckbox && <SelectionIndicator isSelected={isSelected} />}
+        outcome={<PercentText pct={overallPct} />}
         onPress={() => onPress(runId)}
         onLongPress={onLongPress && (() => onLongPress(runId))}
-        style={[styles.content, onOpenMenu && styles.contentBeforeMenu]}
+        style={!onOpenMenu && styles.summaryWithoutMenu}
       />
       {onOpenMenu && (
         <IconButton
@@ -73,6 +67,5 @@ export const ResultSummaryRow = memo(function ResultSummaryRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  content: { flex: 1, paddingVertical: spacing.lg },
-  contentBeforeMenu: { paddingRight: 0 },
+  summaryWithoutMenu: { paddingRight: spacing.lg },
 });

@@ -20,7 +20,7 @@ const HALO_WIDTH = 14;
 const PULSE_DURATION_MS = 1_400;
 const PULSE_MIN_SCALE = 0.92;
 const INDETERMINATE_FRACTION = 0.2;
-const FONT_SIZE_RATIO = 0.19;
+const FONT_SIZE_RATIO = 0.17;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 

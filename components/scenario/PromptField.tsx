@@ -1,5 +1,5 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_PROMPT_LENGTH } from '@/domain/scenario/scenario';
 
@@ -11,13 +11,11 @@ export type PromptFieldProps = {
   prompt: string;
   error: string | null;
   onChange: (prompt: string) => void;
-  ref: Ref<TextInput>;
 };
 
-export function PromptField({ prompt, error, onChange, ref }: PromptFieldProps): ReactElement {
+export function PromptField({ prompt, error, onChange }: PromptFieldProps): ReactElement {
   return (
     <TextField
-      ref={ref}
       label="Scenario"
       isLabelHidden
       multiline

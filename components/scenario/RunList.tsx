@@ -3,7 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ListRefreshControl } from '@/components/ui/ListRefreshControl';
 import { NextPageFooter, type NextPageStatus } from '@/components/ui/NextPageFooter';
 import { screenStyles } from '@/components/ui/screenStyles';
-import { spacing } from '@/constants/layout';
+import { LIST_WINDOW_SIZE, spacing } from '@/constants/layout';
 import type { ListedRun } from '@/domain/scenario/trackedRun';
 import { RunRow, type RunRowProps } from './RunRow';
 
@@ -30,6 +30,7 @@ export function RunList({
   return (
     <FlatList
       data={runs}
+      windowSize={LIST_WINDOW_SIZE}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <RunRow run={item} isFirst={index === 0} isLast={index === runs.length - 1} {...rowProps} />

@@ -27,7 +27,7 @@ const FAILURES: Partial<Record<RunFailureCode, Partial<RunProblem>>> = {
   quota_exceeded: { title: 'No analyses left' },
   run_in_progress: { title: 'Another analysis is running' },
   empty_portfolio: { title: 'Nothing to analyse', remedy: 'edit' },
-  missing_rate: { title: 'An exchange rate is missing' },
+  missing_rate: { title: 'Couldn’t value the portfolio' },
   portfolio_deleted: { title: 'Portfolio not found', remedy: 'edit' },
   not_found: { title: 'Portfolio not found', remedy: 'edit' },
   edit_rejected: { title: 'A change wasn’t saved', remedy: 'edit', retryLabel: 'Analyse anyway' },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppError } from '@/domain/errors';
 import type { AppServices } from '@/lib/services';
 import { buildSucceededRun } from '../builders';
@@ -107,6 +108,19 @@ describe('past episodes', () => {
     expect(screen.getAllByRole('button', { name: /Covers/ })[0]).toHaveAccessibleName(
       /^The global financial crisis.*Covers 80\.0% · Leaves out BTC$/,
     );
+  });
+
+  it('opens once on a double tap', async () => {
+    const { result } = await openResult();
+    const button = await screen.findByRole('button', { name: 'All 17 past episodes' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await act(async () => router.back());
+
+    expect(screen).toHavePathname(`/result/${result.runId}`);
   });
 
   it('opens an episode’s breakdown by holding', async () => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { PRESETS } from '@/domain/scenario/scenario';
 import {
   buildHolding,
@@ -40,6 +40,22 @@ describe('Running', () => {
     await screen.findByText(RESULT_HEADING);
     await act(async () => router.back());
     expect(await screen.findByRole('button', { name: /^Rate spike, .*%/ })).toBeOnTheScreen();
+  });
+
+  it('starts one run and one screen on a double tap of Analyse', async () => {
+    const app = await renderScenarioApp();
+    await enterScenario('Rates rise. [dev:slow]');
+    const button = await screen.findByRole('button', { name: 'Analyse' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await waitFor(async () => expect(await app.readRuns()).not.toHaveLength(0));
+    await pressButton('Cancel');
+
+    await waitFor(() => expect(screen).toHavePathname('/scenario/new'));
+    expect(await app.readRuns()).toHaveLength(1);
   });
 
   it('returns to the text after Cancel, without a charge', async () => {

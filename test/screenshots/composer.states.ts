@@ -5,7 +5,7 @@ import { buildFxRates, buildUnfinishedRun } from '../builders';
 import { buildSampleHoldings, seedSamplePortfolio } from '../sampleData';
 import { openApp } from '../support/browser';
 import { seedUser } from '../support/emulators';
-import { pressButton } from './actions';
+import { fillFields, pressButton } from './actions';
 import { captureState, failCallable, stallCallable, stubCallable } from './capture';
 import { buildExtremeHoldings, LONG_PORTFOLIO_NAME } from './sampleResults';
 
@@ -44,17 +44,16 @@ describe('composer', () => {
     await page.getByText(/6 holdings · /).waitFor();
     await captureState(page, 'composer-empty');
 
-    await page.getByLabel('Scenario', { exact: true }).fill('Oil');
+    await page.getByRole('radio', { name: 'Rate spike' }).click();
+    await captureState(page, 'composer');
+
+    await fillFields(page, { Scenario: 'Oil' });
     await pressButton(page, 'Analyse');
-    await captureState(page, 'composer-invalid');
+    await captureState(page, 'composer-invalid', page.getByText('What if…'));
 
     await page.getByRole('link', { name: /back/i }).click();
     await captureState(page, 'composer-discard');
     await pressButton(page, 'Keep editing');
-
-    await page.getByLabel('Scenario', { exact: true }).fill('');
-    await page.getByRole('radio', { name: 'Rate spike' }).click();
-    await captureState(page, 'composer');
 
     await page.context().setOffline(true);
     await pressButton(page, 'Analyse');
@@ -70,9 +69,15 @@ describe('composer', () => {
         { name: 'Ideas', holdings: [], sortIndex: 2 },
       ],
     });
-    const field = page.getByLabel('Scenario', { exact: true });
-    await field.fill('Chip production in Taiwan stops for half a year. '.repeat(11));
-    await captureState(page, 'composer-extreme');
+    await fillFields(page, {
+      Scenario: 'Chip production in Taiwan stops for half a year. '.repeat(11),
+    });
+    await captureState(page, 'composer-too-long', page.getByText('What if…'));
+    await captureState(
+      page,
+      'composer-extreme',
+      page.getByRole('button', { name: /^Portfolio, / }),
+    );
 
     await pressButton(page, /^Portfolio, /);
     await captureState(page, 'composer-portfolio-sheet');
@@ -144,21 +149,22 @@ describe('running', () => {
 
   it('each failure', async () => {
     const page = await openComposer();
-    const titlesByErrorCode = [
+    const failures = [
       ['invalid_output', 'That answer didn’t hold up'],
       ['refused', 'Scenario declined'],
       ['timeout', 'That took too long'],
       ['model_unavailable', 'The AI isn’t responding'],
       ['rate_limited', 'Time for a short break'],
       ['quota_exceeded', 'No analyses left'],
-      ['missing_rate', 'An exchange rate is missing'],
+      ['run_in_progress', 'Another analysis is running'],
+      ['missing_rate', 'Couldn’t value the portfolio'],
       ['portfolio_deleted', 'Portfolio not found'],
     ] as const;
-    for (const [errorCode, title] of titlesByErrorCode) {
+    for (const [errorCode, title] of failures) {
       await failCallable(page, 'runScenario', errorCode);
       await analysePreset(page);
       await page.getByRole('heading', { name: title }).waitFor();
-      await captureState(page, `running-${errorCode.replace('_', '-')}`);
+      await captureState(page, `running-${errorCode.replaceAll('_', '-')}`);
       await pressButton(page, 'Edit scenario');
     }
   });

@@ -186,15 +186,15 @@ it('Shared view without a result', async () => {
   await page.getByRole('progressbar').waitFor();
   await captureState(page, 'shared-loading');
 
-  const textsByErrorCode = [
-    ['internal', 'Couldn’t load this result'],
-    ['share_revoked', 'This result is no longer shared.'],
-    ['not_found', 'We couldn’t find this result'],
+  const failures = [
+    ['error', 'internal', 'Couldn’t load this result'],
+    ['revoked', 'share_revoked', 'This result is no longer shared.'],
+    ['not-found', 'not_found', 'We couldn’t find this result'],
   ] as const;
-  for (const [errorCode, text] of textsByErrorCode) {
+  for (const [name, errorCode, text] of failures) {
     await failCallable(page, 'getShared', errorCode);
     await page.reload();
     await page.getByText(text).waitFor();
-    await captureState(page, `shared-${errorCode.replace('_', '-')}`);
+    await captureState(page, `shared-${name}`);
   }
 });

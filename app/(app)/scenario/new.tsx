@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { FxFootnote } from '@/components/portfolio/FxFootnote';
 import { FxNotice } from '@/components/portfolio/FxNotice';
@@ -35,7 +35,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
   const account = useAccount();
   const fxNotice = useFxNotice();
   const { isOnline, rejectedEdits, onDismissRejectedEdit } = useSyncNotices();
-  const promptRef = useRef<TextInput>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const isPromptInHistory = trackedRuns.some(
     (run) => isListedInHistory(run) && run.prompt === form.prompt.trim(),
   );
@@ -43,7 +43,8 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
 
   const analyse = useOnlineAction((): void => {
     const prompt = form.validatePrompt();
-    if (prompt === null) return promptRef.current?.focus();
+    // The field and its error are at the end of the form.
+    if (prompt === null) return scrollRef.current?.scrollToEnd();
     Keyboard.dismiss();
     hideToast();
     const runId = runStore.getState().startRun({
@@ -70,7 +71,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
   );
 
   return (
-    <Screen kind="pushed" footer={footer}>
+    <Screen kind="pushed" scrollRef={scrollRef} footer={footer}>
       <PortfolioChooser
         portfolios={form.portfolios}
         portfolio={portfolio}
@@ -88,12 +89,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
       />
       <FxNotice {...fxNotice} portfolios={[portfolio]} />
       <PresetChips selectedKey={form.presetKey} onSelect={form.selectPreset} />
-      <PromptField
-        ref={promptRef}
-        prompt={form.prompt}
-        error={form.promptError}
-        onChange={form.setPrompt}
-      />
+      <PromptField prompt={form.prompt} error={form.promptError} onChange={form.setPrompt} />
       <View>
         <PriceAgeNotice
           holdings={portfolio.holdings}
