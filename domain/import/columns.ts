@@ -4,9 +4,6 @@ import { isUnusedHeading, mapHeadings, type Columns } from './headings';
 import { isNumberCell } from './numbers';
 import { getCell, type Row } from './rows';
 
-/** Bounds the search by content, which reads every row once for each column. */
-const MAX_COLUMN_COUNT = 100;
-
 export interface ColumnMapping {
   columns: Columns;
   /** False when `columns` is only a proposal, which the user must confirm. */
@@ -21,10 +18,7 @@ export function listColumnCells(rows: readonly Row[], index: number | undefined)
 /** Returns the indexes of the columns in which most cells satisfy `predicate`. */
 function findColumns(rows: readonly Row[], predicate: (cell: string) => unknown): number[] {
   const columnCount = rows.reduce((count, { cells }) => Math.max(count, cells.length), 0);
-  return Array.from(
-    { length: Math.min(columnCount, MAX_COLUMN_COUNT) },
-    (_, index) => index,
-  ).filter((index) => {
+  return Array.from({ length: columnCount }, (_, index) => index).filter((index) => {
     const cells = listColumnCells(rows, index);
     return cells.filter(predicate).length > cells.length / 2;
   });
@@ -72,15 +66,23 @@ export function mapHeadedColumns(header: readonly string[], rows: readonly Row[]
 
 /** Maps columns in the order ticker, quantity, price. Any column left over makes it uncertain. */
 export function mapColumnsByContent(rows: readonly Row[]): ColumnMapping {
+  const filledIndexes = listFilledColumns(rows);
+  const ticker = filledIndexes[0] ?? 0;
   const findLaterColumns = (predicate: (cell: string) => unknown): number[] =>
-    findColumns(rows, predicate).filter((index) => index > 0);
+    findColumns(rows, predicate).filter((index) => index > ticker);
   const [quantity, price] = findLaterColumns(isNumberCell);
-  const [currency] = findLaterColumns(parseCurrencyCode);
-  const [exchange] = findLaterColumns(findKnownExchange);
-  const columns = { ticker: 0, quantity, price, currency, exchange };
-  const mappedIndexes = Object.values(columns);
-  const isEveryColumnMapped = listFilledColumns(rows).every((index) =>
-    mappedIndexes.includes(index),
+  // One typed line can end with a currency and the next with an exchange.
+  const marketIndexes = findLaterColumns(
+    (cell) => parseCurrencyCode(cell) ?? findKnownExchange(cell),
   );
+  const currency = marketIndexes.find((index) =>
+    listColumnCells(rows, index).some(parseCurrencyCode),
+  );
+  const exchange = marketIndexes.find((index) =>
+    listColumnCells(rows, index).some(findKnownExchange),
+  );
+  const columns = { ticker, quantity, price, currency, exchange };
+  const mappedIndexes = Object.values(columns);
+  const isEveryColumnMapped = filledIndexes.every((index) => mappedIndexes.includes(index));
   return { columns, isCertain: quantity !== undefined && isEveryColumnMapped };
 }

@@ -23,6 +23,14 @@ const CURRENCY_HINTS: readonly [RegExp, string][] = [
   [/\b(ET|EST|EDT|IRA|ROTH)\b/, 'USD'],
 ];
 
+/** CHESS and issuer sponsorship are the two Australian share registers. */
+const AUSTRALIAN_REGISTER_TITLE = /^(CHESS( sponsored)?|issuer sponsored)( holdings)?$/i;
+
+/** Returns the currency of every holding under a section's title, when the title settles it. */
+export function findSectionCurrency(title: string): string | undefined {
+  return AUSTRALIAN_REGISTER_TITLE.test(title) ? 'AUD' : undefined;
+}
+
 /** Returns the currency when the whole of `text` is a currency code. */
 export function parseCurrencyCode(text: string): string | null {
   const code = normaliseCurrencyCode(text);

@@ -1,4 +1,5 @@
 import { EXCHANGE_CURRENCIES, normaliseExchange } from '../portfolio/holding';
+import { parseCurrencyCode } from './currencies';
 
 /** Each exchange's usual currency. The first exchange of a currency is the proposal for it. */
 const QUOTE_CURRENCIES: Readonly<Record<string, string>> = {
@@ -17,7 +18,7 @@ const QUOTE_CURRENCIES: Readonly<Record<string, string>> = {
 const EXCHANGE_ALIASES: Readonly<Record<string, string>> = {
   ASX: 'AX AU XASX AUSTRALIANSECURITIESEXCHANGE',
   NASDAQ: 'XNAS NAS NSDQ NMS NASDAQGS NASDAQGM NASDAQCM',
-  NYSE: 'XNYS NYQ ARCA ARCX NYSEARCA AMEX NYSEAMERICAN NEWYORKSTOCKEXCHANGE',
+  NYSE: 'XNYS NYS NYQ ARCA ARCX NYSEARCA AMEX NYSEAMERICAN NEWYORKSTOCKEXCHANGE',
   LSE: 'L LN LON XLON LSEETF LONDON LONDONSTOCKEXCHANGE',
   TSX: 'TO TSE XTSE TORONTO TORONTOSTOCKEXCHANGE',
   HKEX: 'HK HKG SEHK HKSE XHKG HONGKONG HONGKONGSTOCKEXCHANGE',
@@ -47,7 +48,7 @@ export function findKnownExchange(text: string): string | undefined {
 
 /** Reads an exchange cell. An unknown name is kept as written. */
 export function parseExchange(cell: string, currency: string | null): string | null {
-  if (/^(\W*|n\/?a|usa?|smart)$/i.test(cell)) return null;
+  if (/^(\W*|n\/?a|usa?|smart)$/i.test(cell) || parseCurrencyCode(cell)) return null;
   // TSE abbreviates both Toronto and Tokyo.
   if (cell.toUpperCase() === 'TSE' && currency === 'JPY') return 'Tokyo';
   return findKnownExchange(cell) ?? normaliseExchange(cell);

@@ -8,17 +8,27 @@ export function getListingKey({ ticker, exchange }: HoldingIdentity): string {
   return getHoldingKey({ ticker: ticker.replace(/\.$/, ''), exchange });
 }
 
-/** Without an exchange, a position matches the only holding with its ticker and its currency. */
+/** A ticker is unique across these exchanges, and an earlier import may have proposed the wrong one. */
+const US_EXCHANGES = ['NASDAQ', 'NYSE'];
+
+function isSameMarket({ exchange, currency, assetType }: Position, holding: Holding): boolean {
+  if (currency !== null && getMajorCurrency(currency) !== getMajorCurrency(holding.currency))
+    return false;
+  // Some funds have the ticker of the coin that they hold.
+  if (exchange === null) return assetType !== 'etf' || holding.assetType !== 'crypto';
+  if (US_EXCHANGES.includes(exchange)) return US_EXCHANGES.includes(holding.exchange);
+  return exchange.toUpperCase() === holding.exchange.toUpperCase();
+}
+
+/** Returns the only holding that has the position's ticker and that the file does not contradict. */
 function findMatchingHolding(
   position: Position,
   holdings: readonly Holding[],
 ): Holding | undefined {
-  const { ticker, exchange, currency } = position;
   const [match, otherMatch] = holdings.filter(
     (holding) =>
-      getListingKey(holding) ===
-        getListingKey({ ticker, exchange: exchange ?? holding.exchange }) &&
-      (currency === null || getMajorCurrency(currency) === getMajorCurrency(holding.currency)),
+      isSameMarket(position, holding) &&
+      getListingKey({ ...holding, ticker: position.ticker }) === getListingKey(holding),
   );
   return otherMatch ? undefined : match;
 }

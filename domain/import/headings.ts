@@ -2,28 +2,29 @@ import { parseCurrencyCode } from './currencies';
 
 /** Each field's headings as `normaliseHeading` spells them. An earlier synonym is preferred. */
 const SYNONYMS = {
-  ticker: `ticker symbol tickersymbol stocksymbol tradingsymbol securitysymbol symbolisin symbolcusip
+  ticker: `ticker symbol tickersymbol stocksymbol tradingsymbol securitysymbol equitysymbol symbolisin symbolcusip
     asxcode stockcode securitycode instrumentcode investmentcode sharecode epic tidm code sym slice
     coin instrument stock security asset holding symbole symbool isin`,
   quantity: `quantity qty shares units unitsheld sharesheld quantityheld qtyheld sharesowned
     ownedquantity numberofshares noofshares ofshares numshares sharecount numberofunits noofunits
     totalunits totalshares totalquantity openquantity availunits availableunits position holdings
-    holding anzahl stück stückzahl menge aantal quantité cantidad amount`,
-  price: `currentprice lastprice marketprice mktprice latestprice closeprice closingprice markprice
+    holding anzahl stück stückzahl stücknom menge aantal antal quantité cantidad amount`,
+  price: `localprice currentprice lastprice marketprice mktprice latestprice closeprice closingprice markprice
     lasttradedprice lasttrade currentshareprice ltp last closing close mark price shareprice
-    unitprice stockprice pricepershare priceperunit quote nav aktuellerkurs kurs slotkoers koers
+    unitprice stockprice pricepershare priceperunit quote nav aktuellerkurs aktkurs kurs slotkoers koers
     cours preis precio`,
-  value: `localvalue marketvalue mktvalue mktval currentvalue positionvalue totalvalue holdingvalue value
+  value: `localvalue marketvalue mktvalue mktval currentvalue curval positionvalue totalvalue holdingvalue value
     valuation marktwert wert waarde valeur`,
-  currency: `pricecurrency quotecurrency tradingcurrency instrumentcurrency localcurrency currency
-    currencycode ccy curr cur währung valuta devise moneda`,
+  currency: `pricecurrency marketpricecurrency quotecurrency tradingcurrency instrumentcurrency
+    localcurrency localccy marketcurrency currency currencycode currencyprimary ccy curr cur
+    währung valuta devise moneda`,
   exchange: `exchange listingexchange listingexch primaryexchange stockexchange exchangecode exch
     market marketcode mic venue börse beurs`,
   assetType: `securitytype assettype instrumenttype investmenttype producttype assetcategory sectype
     assetclass type`,
   name: `name description securityname securitydescription investmentname companyname company
     product stock security instrument`,
-  side: 'transactiontype action buysell side longshort',
+  side: 'transactiontype action buysell side longshort ls positiondirection',
 };
 
 export type ColumnField = keyof typeof SYNONYMS;

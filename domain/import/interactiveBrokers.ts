@@ -1,20 +1,27 @@
 import { mapHeadings } from './headings';
 import { getCell, type Row } from './rows';
 
-/** Every row of a statement starts with its section's name and its kind. */
-function selectSectionRows(rows: readonly Row[], section: string, kind: string): Row[] {
-  return rows.filter(
-    (row) => getCell(row, 0).toLowerCase() === section && getCell(row, 1).toLowerCase() === kind,
-  );
+/** The rows of the positions section that are no position. Lots repeat their summary's quantity. */
+const IGNORED_ROW_TYPE = /^openpositions,(header|(sub)?total|notes|data,lot)/;
+
+/** Every row of a statement starts with its section and its kind: `openpositions,data,summary`. */
+function getRowType({ cells }: Row): string {
+  return cells
+    .slice(0, 3)
+    .map((cell) => cell.toLowerCase().replace(/[^a-z]/g, ''))
+    .join();
+}
+
+function selectRows(rows: readonly Row[], typePrefix: string): Row[] {
+  return rows.filter((row) => getRowType(row).startsWith(typePrefix));
 }
 
 /** Returns each symbol's exchange and description. The first header is that of the stocks. */
 function readInstruments(rows: readonly Row[]): Map<string, string[]> {
-  const section = 'financial instrument information';
-  const [header] = selectSectionRows(rows, section, 'header');
+  const [header] = selectRows(rows, 'financialinstrumentinformation,header');
   const { ticker, exchange, name } = mapHeadings(header?.cells ?? []);
   return new Map(
-    selectSectionRows(rows, section, 'data').map((row) => [
+    selectRows(rows, 'financialinstrumentinformation,data').map((row) => [
       getCell(row, ticker),
       [getCell(row, exchange), getCell(row, name)],
     ]),
@@ -23,18 +30,20 @@ function readInstruments(rows: readonly Row[]): Map<string, string[]> {
 
 /** Turns an Interactive Brokers statement into one plain table. Other rows are returned as is. */
 export function flattenStatement(rows: Row[]): Row[] {
-  const section = 'open positions';
-  const [header] = selectSectionRows(rows, section, 'header');
+  const [header] = selectRows(rows, 'openpositions,header');
   if (!header) return rows;
 
   const { ticker } = mapHeadings(header.cells);
   const instruments = readInstruments(rows);
-  const positions = selectSectionRows(rows, section, 'data')
-    // A position's lots repeat the quantity of its summary row.
-    .filter((row) => getCell(row, 2).toLowerCase() !== 'lot')
-    .map((row) => ({
-      line: row.line,
-      cells: [...(instruments.get(getCell(row, ticker)) ?? ['', '']), ...row.cells.slice(2)],
-    }));
+  const positions = selectRows(rows, 'openpositions')
+    .filter((row) => !IGNORED_ROW_TYPE.test(getRowType(row)))
+    .map((row): Row => {
+      const { line, cells } = row;
+      if (getRowType(row) !== 'openpositions,data,summary') {
+        return { line, cells: ['', cells.slice(2).join(' ').trim()], isMisaligned: true };
+      }
+      const instrumentCells = instruments.get(getCell(row, ticker)) ?? ['', ''];
+      return { line, cells: [...instrumentCells, ...cells.slice(2)] };
+    });
   return [{ ...header, cells: ['Exchange', 'Name', ...header.cells.slice(2)] }, ...positions];
 }

@@ -4,6 +4,7 @@ import { parseImport } from './parseImport';
 import { findFileProblem } from './source';
 
 const HEADER = 'Symbol,Quantity,Price\n';
+const STATEMENT_HEADER = 'Open Positions,Header,DataDiscriminator,Symbol,Quantity,Close Price\n';
 
 function readHoldings(text, options?) {
   return summariseImport(text, options).holdings;
@@ -31,6 +32,13 @@ describe('layouts', () => {
     ['other headings', 'Avg price,Last,Units,Code\n1,45.5,10,BHP.AX\n1,158,2,CBA.AX'],
     ['an exchange column', 'Ticker,Market,Qty,Price\nBHP,XASX,10,45.5\nCBA,asx,2,158'],
     ['typed lines', 'BHP.AX 10 45.5\nASX:CBA 2 @ $158'],
+    ['a list', '- BHP.AX 10 45.5\n2. CBA.AX 2 158'],
+    ['sentences', 'BHP.AX: 10 shares at $ 45.5\nCBA.AX x 2 @158'],
+    ['dashes', 'BHP.AX - 10 - 45.5\nCBA.AX – 2 – 158'],
+    ['the exchange after the ticker', 'BHP ASX 10 45.5\nCBA ASX 2 158'],
+    ['Bloomberg tickers', `${HEADER}BHP AU Equity,10,45.5\nCBA AU,2,158`],
+    ['an empty first column', '\tBHP.AX\t10\t45.5\n\tCBA.AX\t2\t158'],
+    ['zero-width characters', clean.replace(/,/g, ',\u200b')],
     ['mixed separators', 'BHP.AX\t10\t45.5\nCBA.AX 2 158'],
   ])('reads %s like the clean file', (_, text) => {
     expect(summariseImport(text)).toEqual({
@@ -88,8 +96,25 @@ describe('cells', () => {
     ['Symbol,Qty,Price,Exchange\nAZN,2,132,LSE', { currency: null }],
     ['Symbol,Qty,Value\nBHP.AX,2,60', { unitPrice: '30', currency: null }],
     [`${HEADER}CASH,2,70`, { ticker: 'CASH' }],
+    ['Symbol,Qty,Market Price,Market Price Currency\nKO,2,60,USD', { currency: 'USD' }],
+    ['Coin,Amount,Price\nETH,2,3000', { exchange: 'Crypto' }],
+    ['Symbol,Qty,Price,Name,Type\nAGG,2,99,Core Bond ETF,Fixed Income & Cash', { ticker: 'AGG' }],
   ])('reads %j', (text, expected) => {
     expect(readHoldings(text)).toMatchObject([expected]);
+  });
+
+  it('reads a currency on one typed line and an exchange on the next', () => {
+    expect(readHoldings('BHP 10 45 AUD\nKO 4 60 NYSE')).toMatchObject([
+      { exchange: null, currency: 'AUD' },
+      { exchange: 'NYSE' },
+    ]);
+  });
+
+  it('applies the currency of a section until the next title', () => {
+    expect(readHoldings(`${HEADER}CHESS,,\nBHP,10,45\nInternational,,\nKO,4,60`)).toMatchObject([
+      { currency: 'AUD' },
+      { currency: null },
+    ]);
   });
 
   it('asks about a number that has two readings', () => {
@@ -133,6 +158,12 @@ describe('rows left out', () => {
     ['Symbol,Qty,Last,Action\nKO,3,60,Dividend', 'cash'],
     [`${HEADER}AAPL270618C00260000,1,9`, 'unsupported_asset_type'],
     ['Symbol,Qty,Price,Security type\nT10,1,99,Bond', 'unsupported_asset_type'],
+    [`${HEADER}912797KJ5,10000,98.25`, 'unsupported_asset_type'],
+    ['Code,Qty,Price,Market\nUSD,100,1.5,FX', 'cash'],
+    ['Symbol,Qty,Price,Position Direction\nTSLA,5,310,SHORT', 'non_positive_quantity'],
+    [`${HEADER}null,10,98`, 'invalid_ticker'],
+    [`${STATEMENT_HEADER}Open Positions,Data.Summary,KO,12,60.5`, 'misaligned_cells'],
+    [`${STATEMENT_HEADER}Open Positions.Data,Summary,KO,12,60.5`, 'misaligned_cells'],
     [`${HEADER}TSLA,(5),310`, 'non_positive_quantity'],
     [`${HEADER}TSLA,,`, 'missing_quantity'],
     [`${HEADER}AAPL,1,000,180.5`, 'misaligned_cells'],
@@ -149,6 +180,7 @@ describe('refusals', () => {
     ['a workbook', 'PK\u0003\u0004', /workbook/],
     ['UTF-16', 'K\u0000O\u0000', /CSV UTF-8/],
     ['text over 2 MB', 'x'.repeat(2 * 1024 * 1024 + 1), /2 MB/],
+    ['20,001 lines', 'KO 4 60\n'.repeat(20_001), /20,000 lines/],
     ['prose', 'Hello there', /no holdings/],
     ['an unclosed quotation', `${HEADER}"KO,4,60\nPEP,1,2`, /Line 2/],
   ])('names the cause for %s', (_, text, message) => {

@@ -24,7 +24,7 @@ export const SKIP_REASON_LABELS = {
   non_positive_quantity: 'Short or closed position',
   missing_quantity: 'No readable quantity',
   invalid_ticker: 'No readable ticker',
-  misaligned_cells: 'More cells than headings: check its commas',
+  misaligned_cells: 'Cells don’t match the headings: check its commas',
 };
 
 export interface SkippedRow {
@@ -41,13 +41,16 @@ const TRAILING_NUMBER_PAIR = /\d[,;]?\s\W?\d[\d.,]*$/;
 const CASH_TICKER = /(^|[^a-z])cash|^pending |\*\*$|^(USD|AUD|EUR|GBP|CAD|NZD|HKD|CHF|JPY)$/i;
 const CASH_TEXT = /\b(cash|money market|forex|currency)\b/i;
 const OPTION_TICKER = /\d{6} ?[CP]\d|\d ?(CALL|PUT)$|\d [CP]$/i;
+/** US brokers list a bond by its CUSIP, with a price for 100 units. */
+const CUSIP = /^\d{3}[A-Z0-9]{5}\d$/i;
 const UNSUPPORTED_TYPE = /\b(opt(ion)?|fut(ure)?|bond|bill|warrant|cfd)s?\b|fixed income/i;
-const FUND_TEXT = /\b(etfs?|etp|ucits|funds?|ishares|vanguard|spdr|betashares)\b/i;
+const FUND_TEXT = /traded_fund|\b(etfs?|etp|ucits|funds?|ishares|vanguard|spdr|betashares)\b/i;
 const CASH_SIDE = /^(?!.*reinvest).*(dividend|interest|deposit|withdraw|fee|tax)/i;
 const SALE_SIDE = /\b(sell|sold|sale|short)\b/i;
 
 /** Titles, totals and footers are not positions, so they are dropped without a notice. */
 function isPositionRow(row: Row, readCell: CellReader): boolean {
+  if (row.isMisaligned) return true;
   const tickerCell = readCell('ticker');
   if (TOTAL_LABEL.test(tickerCell)) return false;
   if (!tickerCell && !readCell('price') && row.cells.some((cell) => TOTAL_LABEL.test(cell))) {
@@ -58,10 +61,14 @@ function isPositionRow(row: Row, readCell: CellReader): boolean {
   return hasNumber || isProbableTicker(tickerCell) || TRAILING_NUMBER_PAIR.test(tickerCell);
 }
 
+function isFund(readCell: CellReader): boolean {
+  return FUND_TEXT.test(`${readCell('assetType')} ${readCell('name')}`);
+}
+
 /** CASH is also a ticker, and funds have "cash" in their names, so the price must agree. */
 function isCash(readCell: CellReader, quantity: string | null, { unitPrice }: Price): boolean {
-  if (CASH_SIDE.test(readCell('side'))) return true;
-  if (FUND_TEXT.test(readCell('assetType')) && unitPrice !== '1') return false;
+  if (CASH_SIDE.test(readCell('side')) || /^(fx|forex)$/i.test(readCell('exchange'))) return true;
+  if (isFund(readCell) && (unitPrice ?? '1') !== '1') return false;
   if (CASH_TEXT.test(readCell('assetType'))) return !/crypto/i.test(readCell('assetType'));
   if (CASH_TICKER.test(readCell('ticker')) && (unitPrice ?? '1') === '1') return true;
   const isUnquoted = quantity === null || unitPrice === '1' || !readCell('ticker');
@@ -71,11 +78,10 @@ function isCash(readCell: CellReader, quantity: string | null, { unitPrice }: Pr
 /** Returns null for an option, a bond or another type that a portfolio cannot hold. */
 function readAssetType(readCell: CellReader, exchange: string | null): AssetType | null {
   const type = readCell('assetType');
-  if (OPTION_TICKER.test(readCell('ticker'))) return null;
-  const isFund = FUND_TEXT.test(`${type} ${readCell('name')}`);
+  if (OPTION_TICKER.test(readCell('ticker')) || CUSIP.test(readCell('ticker'))) return null;
   // An ETF can be classed as fixed income, but an option on an ETF is still an option.
-  if (UNSUPPORTED_TYPE.test(type) && !(isFund && /bond|income/i.test(type))) return null;
-  if (isFund) return 'etf';
+  if (UNSUPPORTED_TYPE.test(type) && !(isFund(readCell) && /bond|income/i.test(type))) return null;
+  if (isFund(readCell)) return 'etf';
   return exchange === 'Crypto' || /crypto/i.test(type) ? 'crypto' : 'stock';
 }
 
@@ -116,12 +122,16 @@ export function readPosition(
   });
 
   const quantity = parseNumberCell(readCell('quantity'), decimalMark);
-  const rowCurrency = findCurrency(readCell('currency'));
+  const rowCurrency = findCurrency(readCell('currency')) ?? row.sectionCurrency ?? null;
   const price = resolvePrice(quantity, readAmount('price'), readAmount('value'), rowCurrency);
   const listing = parseListing(readCell('ticker'));
-  const statedExchange = listing.exchange ?? parseExchange(readCell('exchange'), price.currency);
+  const isCoin = /^coin$/i.test(readHeading('ticker'));
+  const statedExchange = isCoin
+    ? 'Crypto'
+    : (listing.exchange ?? parseExchange(readCell('exchange'), price.currency));
   const assetType = readAssetType(readCell, statedExchange);
 
+  if (row.isMisaligned) return skipRow('misaligned_cells');
   if (isCash(readCell, quantity, price)) return skipRow('cash');
   if (assetType === null) return skipRow('unsupported_asset_type');
   if (header.length > 0 && row.cells.slice(header.length).some(isNumberCell)) {

@@ -2,6 +2,7 @@ import { buildFxRates, buildHolding, buildPortfolio, TEST_TIMESTAMP } from '@/te
 import { buildPastedLines, parseOrThrow } from '@/test/imports';
 import type { Holding } from '../portfolio/holding';
 import { createHolding, createPreview } from './preview';
+import { describeCapacity } from './previewText';
 import { proposeLines, summariseSelection } from './selection';
 
 const NOW = new Date('2027-02-01T00:00:00.000Z');
@@ -81,6 +82,25 @@ describe('importing again', () => {
     ]);
   });
 
+  it.each(['KO 5 61', 'KO 5 61 USD', 'NASDAQ:KO 5 61'])(
+    'updates an NYSE holding given %s',
+    (text) => {
+      const holding = buildHolding({ ticker: 'KO', exchange: 'NYSE', currency: 'USD' });
+
+      expect(importHoldings(text, [holding])).toMatchObject([
+        { id: holding.id, exchange: 'NYSE', quantity: '5' },
+      ]);
+    },
+  );
+
+  it('does not update a coin from a fund that has the same ticker', () => {
+    const coin = buildHolding({ ticker: 'BTC', exchange: 'Crypto', assetType: 'crypto' });
+
+    expect(importHoldings('Symbol,Qty,Price,Type\nBTC,5,40,ETF', [coin])).toMatchObject([
+      { id: 'new' },
+    ]);
+  });
+
   it('does not update a holding in another currency that has the same ticker', () => {
     expect(importHoldings('BHP 1 60 USD', [buildHolding()])).toMatchObject([{ id: 'new' }]);
   });
@@ -107,6 +127,18 @@ describe('the holding limit', () => {
     const { rows } = buildPreview('CBA.AX 9 158\nBHP.AX 1 45', { holdings: [buildHolding()] });
 
     expect(proposeLines(rows, 50)).toEqual(new Set([2]));
+  });
+
+  it.each([
+    [49, 'We ticked the largest new holding.'],
+    [48, 'We ticked the largest 2 new holdings.'],
+  ])('describes the proposal beside %i holdings', (holdingCount, expected) => {
+    expect(
+      describeCapacity(
+        summariseSelection([], () => true, holdingCount),
+        'en-AU',
+      ),
+    ).toContain(expected);
   });
 
   it('states the share of the value that is selected', () => {

@@ -41,10 +41,11 @@ export function describeCounts({ rows }: Selection): string {
 
 export function describeCapacity({ capacity, sharePct }: Selection, locale: string): string {
   const heldCount = MAX_HOLDING_COUNT - capacity;
+  const largestText = capacity === 1 ? 'new holding' : `${capacity} new holdings`;
   return [
     heldCount > 0 && `This one already has ${formatCount(heldCount, 'holding')}.`,
     capacity > 0
-      ? `We ticked the largest ${formatCount(capacity, 'new holding')}.`
+      ? `We ticked the largest ${largestText}.`
       : 'Delete some to make room for new ones.',
     sharePct && `Your selection is ${formatWeight(sharePct, locale)} of the value in this import.`,
   ]

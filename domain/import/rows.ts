@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { findKnownExchange } from './exchanges';
 import { isKnownHeading } from './headings';
 import { isNumberCell } from './numbers';
 import { isTickerCell } from './tickers';
@@ -7,6 +8,10 @@ export interface Row {
   /** One-based, as in a text editor. */
   line: number;
   cells: string[];
+  /** True when the cells are known not to line up with the header. */
+  isMisaligned?: boolean;
+  /** The currency that the title of the row's section establishes. */
+  sectionCurrency?: string;
 }
 
 export interface SplitText {
@@ -15,6 +20,11 @@ export interface SplitText {
   /** The line of a misplaced quotation mark, which makes the later rows unreliable. */
   quoteErrorLine: number | undefined;
 }
+
+/** Later cells are ignored. Exports have a few dozen columns. */
+const MAX_COLUMN_COUNT = 200;
+/** A longer line is prose, not a typed holding or padded columns. */
+const MAX_SPACED_LINE_LENGTH = 1_000;
 
 export function getCell({ cells }: Row, columnIndex: number | undefined): string {
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
@@ -25,13 +35,28 @@ function cleanCell(cell: string): string {
   return cell.trim().replace(/^="(.*)"$|^'/, '$1');
 }
 
-/** Splits an undelimited line: `BHP.AX 10 @ 45`, `BRK B 3 498`, a header, or padded columns. */
+/** Splits a line such as `1. BHP: 10 shares at $ 45` or `BRK B 3 x 498` into its values. */
+function splitTypedLine(text: string): string[] {
+  return text
+    .replace(/^(?:[-–•*]|\d+[.)])\s+/, '')
+    .replace(/^([a-z]+) ([a-z]) (?=\d)/i, (match, root: string, shareClass: string) =>
+      shareClass === 'x' ? match : `${root}.${shareClass} `,
+    )
+    .replace(/([$£€]) (?=\d)/g, '$1')
+    .replace(/\s[@x×](?=\$?\d)/g, ' ')
+    .split(/:?\s+(?:(?:shares?|units?|at|[@x×–-])(?:\s+|$))*/i)
+    .filter(Boolean);
+}
+
+/** Splits an undelimited line: a typed holding, a header, or padded columns. */
 function splitAtSpaces(text: string): string[] {
-  if (/[\t\n;|]|, /.test(text)) return [text];
-  const words = text.replace(/^([a-z]+) ([a-z]) (?=\d)/i, '$1.$2 ').split(/\s+(?:[@x×]\s+)?/);
-  const [firstWord = '', secondWord = ''] = words;
-  if (isNumberCell(secondWord) && isTickerCell(firstWord)) return words;
+  if (text.length > MAX_SPACED_LINE_LENGTH || /[\t\n;|]|, /.test(text)) return [text];
+  const values = splitTypedLine(text);
+  const [ticker = '', secondValue = '', thirdValue = ''] = values;
+  const quantity = findKnownExchange(secondValue) ? thirdValue : secondValue;
+  if (isNumberCell(quantity) && isTickerCell(ticker)) return values;
   if (/\s\s/.test(text)) return text.split(/\s{2,}/);
+  const words = text.split(' ');
   return /^[a-z\s]+$/i.test(text) && words.every(isKnownHeading) ? words : [text];
 }
 
@@ -39,6 +64,7 @@ export function splitRows(text: string, delimiter: string): SplitText {
   // Papa Parse recognises an opening quotation mark only as the first character of a cell.
   const cleanText = text
     .normalize('NFKC')
+    .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/\r\n?/g, '\n')
     .replace(/(^|[\n\t;,|]) +"/g, '$1"');
   const { data, errors } = Papa.parse<string[]>(cleanText, { delimiter, newline: '\n' });
@@ -46,7 +72,7 @@ export function splitRows(text: string, delimiter: string): SplitText {
   const rows = data.map((rawCells): Row => {
     const line = nextLine;
     nextLine += rawCells.join('').split('\n').length;
-    const cells = rawCells.map(cleanCell);
+    const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map(cleanCell);
     return { line, cells: cells.length === 1 ? splitAtSpaces(cells.join('')) : cells };
   });
   const errorRowIndex = errors[0]?.row;

@@ -23,6 +23,17 @@ describe.each(IMPLICIT_SAMPLES)('%s', (name) => {
     expect(summariseImport(readSample(name)).skippedRows).toEqual(expected.skippedRows);
   });
 
+  it('gives the expected value or null for every field', () => {
+    const { holdings } = summariseImport(readSample(name));
+    const completedHoldings = holdings.map((holding, index) => ({
+      ...holding,
+      exchange: holding.exchange ?? expected.holdings[index].exchange,
+      currency: holding.currency ?? expected.holdings[index].currency,
+    }));
+
+    expect(completedHoldings).toEqual(expected.holdings);
+  });
+
   it('proposes the expected holdings for an Australian portfolio', () => {
     const { rows } = createPreview({
       parsedImport: parseOrThrow(readSample(name)),

@@ -1,7 +1,11 @@
 const MAX_SIZE_BYTES = 2 * 1024 * 1024;
+/** Bounds the time for which parsing blocks the screen. */
+const MAX_LINE_COUNT = 20_000;
 
 export const SOURCE_MESSAGES = {
   tooLarge: 'That’s over 2 MB. Export only your current holdings, without the trading history.',
+  tooManyLines:
+    'That’s over 20,000 lines. Export only your current holdings, without the trading history.',
   workbook: 'That’s a workbook. Save the sheet as CSV, or copy its rows and paste them here.',
   pdf: 'That’s a PDF. Export your holdings from your broker as CSV, or paste the rows here.',
   empty: 'That file is empty. Export your holdings again, or paste the rows here.',
@@ -27,7 +31,9 @@ export function findTextProblem(text: string): string | null {
   if (WORKBOOK_SIGNATURES.some((prefix) => text.startsWith(prefix))) {
     return SOURCE_MESSAGES.workbook;
   }
-  return text.includes('\u0000') ? SOURCE_MESSAGES.notText : null;
+  if (text.includes('\u0000')) return SOURCE_MESSAGES.notText;
+  const lineBreakCount = text.split(/\r\n?|\n/, MAX_LINE_COUNT + 2).length - 1;
+  return lineBreakCount > MAX_LINE_COUNT ? SOURCE_MESSAGES.tooManyLines : null;
 }
 
 /** Decodes a file as UTF-8. An invalid byte becomes U+FFFD. */

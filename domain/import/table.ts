@@ -1,4 +1,5 @@
 import { mapColumnsByContent, mapHeadedColumns, type ColumnMapping } from './columns';
+import { findSectionCurrency } from './currencies';
 import { isKnownHeading, isUnusedHeading, mapHeadings, type Columns } from './headings';
 import { flattenStatement } from './interactiveBrokers';
 import { isNumberCell } from './numbers';
@@ -50,11 +51,22 @@ function selectBodyRows(rows: readonly Row[], header: Row): Row[] {
   return bodyRows;
 }
 
+/** A section starts at its title, and ends at the next row that has no quantity. */
+function addSectionCurrencies(rows: readonly Row[], { quantity }: Columns): Row[] {
+  let sectionCurrency: string | undefined;
+  return rows.map((row) => {
+    if (!isNumberCell(getCell(row, quantity))) {
+      sectionCurrency = findSectionCurrency(row.cells.find(Boolean) ?? '');
+    }
+    return { ...row, sectionCurrency };
+  });
+}
+
 function findHeadedTable(splitText: SplitText): Table | null {
   const allRows = flattenStatement(splitText.rows);
   const header = allRows.find(isHoldingsHeader);
   if (!header) return null;
-  const rows = selectBodyRows(allRows, header);
+  const rows = addSectionCurrencies(selectBodyRows(allRows, header), mapHeadings(header.cells));
   return { ...splitText, rows, header: header.cells, ...mapHeadedColumns(header.cells, rows) };
 }
 

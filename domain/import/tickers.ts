@@ -19,9 +19,9 @@ function createListing(symbol: string, exchange: string | null): Listing {
   return { ticker, exchange, currency: getQuoteCurrency(exchange) };
 }
 
-/** Separates a ticker from its exchange: `BHP.AX`, `BHP:ASX`, `ASX:BHP`, `BTC-USD`. */
+/** Separates a ticker from its exchange: `BHP.AX`, `BHP:ASX`, `ASX:BHP`, `BHP AU`, `BTC-USD`. */
 export function parseListing(cell: string): Listing {
-  const symbol = cell.toUpperCase().replace(/^\$(?=[A-Z])|[. ]US$/g, '');
+  const symbol = cell.toUpperCase().replace(/^\$(?=[A-Z])|([.: ]US)?( EQUITY)?$/g, '');
   const [, coin, currency] = CRYPTO_PAIR.exec(symbol) ?? [];
   if (coin && currency) return { ticker: coin, exchange: 'Crypto', currency };
 
@@ -29,14 +29,14 @@ export function parseListing(cell: string): Listing {
   const prefixExchange = findKnownExchange(prefix);
   if (prefixedSymbol && prefixExchange) return createListing(prefixedSymbol, prefixExchange);
 
-  const [, suffixedSymbol, suffix = ''] = /^(.+)[.:](\w+)$/.exec(symbol) ?? [];
+  const [, suffixedSymbol, suffix = ''] = /^(.+)(?:[.:]| (?=\w\w))(\w+)$/.exec(symbol) ?? [];
   const suffixExchange = findKnownExchange(suffix);
   if (suffixedSymbol && suffixExchange) return createListing(suffixedSymbol, suffixExchange);
   return createListing(symbol, null);
 }
 
 export function isTickerCell(cell: string): boolean {
-  return holdingSchema.shape.ticker.safeParse(parseListing(cell).ticker).success;
+  return cell !== 'null' && holdingSchema.shape.ticker.safeParse(parseListing(cell).ticker).success;
 }
 
 /** Tells a ticker from a one-word title or heading, for a row that has no numbers to go by. */
