@@ -1,3 +1,4 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { createStore } from 'zustand';
 import type { Receipt } from '@/domain/account/billing';
 import { AppError } from '@/domain/errors';
@@ -10,10 +11,6 @@ import type { SyncStore } from './sync/syncState';
 
 const RECEIPT: Receipt = { store: 'play_store', token: 'token' };
 const account = buildUser({ plan: 'pro' });
-
-function flushPromises() {
-  return new Promise(setImmediate);
-}
 
 async function launchStore(entitlement: Receipt | null) {
   const call = jest.fn().mockResolvedValue({ account });

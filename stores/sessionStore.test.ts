@@ -1,12 +1,9 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
 import { TEST_TIMESTAMP } from '@/test/builders';
 import { createMemoryStorage } from '@/test/support/memoryStorage';
 import { createSessionStore, SESSION_STORAGE_KEY } from './sessionStore';
 
 const storedSession = { schemaVersion: 1, disclaimerAcceptedAt: TEST_TIMESTAMP, userId: 'first' };
-
-function flushPromises() {
-  return new Promise(setImmediate);
-}
 
 function createDeviceStorage(sessionJson = JSON.stringify(storedSession)) {
   return createMemoryStorage([
