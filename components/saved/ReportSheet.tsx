@@ -58,7 +58,7 @@ export function ReportSheet({ isVisible, onSubmit, onClose }: ReportSheetProps):
         </>
       }
     >
-      <AppText tone="secondary">Our team will be able to read the result to review it.</AppText>
+      <AppText tone="secondary">Our team will read the result to review it.</AppText>
       <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
         {reportSchema.shape.reason.options.map((option) => (
           <Chip

@@ -23,6 +23,8 @@ export async function captureState(page: Page, name: string, topElement?: Locato
     await topElement?.evaluate((element) => {
       element.style.scrollMarginTop = '16px';
       element.scrollIntoView();
+      // The call above also scrolls the document, which would move the header out of view.
+      window.scrollTo(0, 0);
     });
     await saveScreenshot(page, `${viewport.width}x${viewport.height}/${name}`);
   }
