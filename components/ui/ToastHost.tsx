@@ -5,16 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { colors, toneColors } from '@/constants/colors';
-import { radii, SCREEN_GUTTER, sizes, spacing } from '@/constants/layout';
+import { radii, sizes, spacing } from '@/constants/layout';
 import type { ToastContent } from '@/constants/toast';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { statusStyles } from './statusStyles';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
-// The toast sits below the stack header and the disclaimer banner, so that it covers neither.
-const HEADER_CLEARANCE = 104;
+/** Clears the tab bar with a footer above it. */
+const BOTTOM_CLEARANCE = 146;
+/** Clears the stack header. The toast uses the top while the keyboard covers the bottom. */
+const TOP_CLEARANCE = 64;
 
 const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
@@ -52,23 +55,30 @@ const toastConfig: ToastConfig = { message: renderToast };
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
-    <Toast
-      config={toastConfig}
-      topOffset={insets.top + HEADER_CLEARANCE}
-      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
-    />
+    <View style={styles.host}>
+      <Toast
+        config={toastConfig}
+        position={isKeyboardVisible ? 'top' : 'bottom'}
+        topOffset={insets.top + TOP_CLEARANCE}
+        bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A hidden toast rests beyond the window's edge.
+  host: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'stretch',
     gap: spacing.md,
     minHeight: sizes.input,
-    marginHorizontal: SCREEN_GUTTER,
+    marginHorizontal: spacing.xxl,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
     borderWidth: 1,
