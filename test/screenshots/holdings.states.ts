@@ -27,7 +27,7 @@ it('longest ticker and billions', async () => {
 
   await fillFields(page, { 'Note (optional)': 'Bought before the split. '.repeat(9) });
   await pressButton(page, 'Save holding');
-  await captureState(page, 'holding-note-too-long');
+  await captureState(page, 'holding-note-too-long', page.getByText('Note (optional)'));
 });
 
 it('unknown holding', async () => {
