@@ -12,7 +12,7 @@ export default function NotFoundScreen(): ReactElement {
       <EmptyState
         icon="compass"
         title="Page not found"
-        message="That link doesn’t lead anywhere in Squall. It may be incomplete or out of date."
+        message="That link may be incomplete or out of date."
         action={{ label: 'Go to Squall', onPress: () => router.dismissTo(entryRoute) }}
       />
     </Screen>

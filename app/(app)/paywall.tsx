@@ -1,13 +1,14 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { BenefitList } from '@/components/paywall/BenefitList';
-import { PaywallFooter } from '@/components/paywall/PaywallFooter';
 import { PaywallFrame } from '@/components/paywall/PaywallFrame';
+import { PaywallTerms } from '@/components/paywall/PaywallTerms';
 import { PlanPicker } from '@/components/paywall/PlanPicker';
 import { PlanSkeleton } from '@/components/paywall/PlanSkeleton';
 import { PlansUnavailable } from '@/components/paywall/PlansUnavailable';
 import { ProStatus } from '@/components/paywall/ProStatus';
-import type { ButtonProps } from '@/components/ui/Button';
+import { Banner } from '@/components/ui/Banner';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { describePaywallReason } from '@/domain/account/paywallText';
 import { useCheckout } from '@/hooks/paywall/useCheckout';
 import { useStorePlans } from '@/hooks/paywall/useStorePlans';
@@ -66,9 +67,17 @@ export default function PaywallScreen(): ReactElement {
       subtitle={describePaywallReason(reason)}
       onClose={closePaywall}
       footer={
-        <PaywallFooter
-          notice={notice}
-          action={{ ...getMainAction(), isUnavailable: !isOnline || activity === 'restore' }}
+        <>
+          {notice && <Banner {...notice} />}
+          <Button
+            variant="pro"
+            {...getMainAction()}
+            isUnavailable={!isOnline || activity === 'restore'}
+          />
+        </>
+      }
+      terms={
+        <PaywallTerms
           isRestoring={activity === 'restore'}
           onRestore={() => submitRequest({ kind: 'restore' })}
           onOpenTerms={openTerms}

@@ -11,11 +11,14 @@ import { spacing } from '@/constants/layout';
 /** A shorter window omits the logo, so that both plans fit above the footer. */
 const MIN_LOGO_WINDOW_HEIGHT = 760;
 const LOGO_SIZE = 56;
+/** Above this text scale, pinned terms would leave too little height for the plans. */
+const MAX_PINNED_TERMS_FONT_SCALE = 1.3;
 
 export type PaywallFrameProps = {
   title: string;
   subtitle: string;
   footer: ReactNode;
+  terms?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 };
@@ -24,10 +27,13 @@ export function PaywallFrame({
   title,
   subtitle,
   footer,
+  terms,
   onClose,
   children,
 }: PaywallFrameProps): ReactElement {
-  const hasLogo = useWindowDimensions().height >= MIN_LOGO_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const hasLogo = height >= MIN_LOGO_WINDOW_HEIGHT;
+  const areTermsPinned = fontScale <= MAX_PINNED_TERMS_FONT_SCALE;
   return (
     <Screen
       kind="headerless"
@@ -35,7 +41,12 @@ export function PaywallFrame({
         <LinearGradient colors={[colors.aiPanel, colors.background]} style={styles.gradient} />
       }
       header={<IconButton icon="x" label="Close" onPress={onClose} style={styles.close} />}
-      footer={footer}
+      footer={
+        <>
+          {footer}
+          {areTermsPinned && terms}
+        </>
+      }
       contentStyle={styles.content}
     >
       {hasLogo && <Logo size={LOGO_SIZE} />}
@@ -48,6 +59,7 @@ export function PaywallFrame({
         </AppText>
       </View>
       {children}
+      {!areTermsPinned && terms}
     </Screen>
   );
 }

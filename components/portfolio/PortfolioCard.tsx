@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PercentText } from '@/components/ui/PercentText';
@@ -11,6 +11,9 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { formatCount } from '@/domain/textFormat';
 import { PendingMarker } from './PendingMarker';
 import { PortfolioTotal } from './PortfolioTotal';
+
+/** At the default text size. The details wrap beneath a name that would be narrower. */
+const MIN_NAME_WIDTH = 120;
 
 export type PortfolioCardProps = {
   portfolio: Portfolio;
@@ -34,6 +37,7 @@ export const PortfolioCard = memo(function PortfolioCard({
   onAddHolding,
 }: PortfolioCardProps): ReactElement {
   const { id, name, baseCurrency, holdings, lastRun } = portfolio;
+  const { fontScale } = useWindowDimensions();
   const nextStep =
     holdings.length > 0
       ? { status: 'No scenarios yet', action: 'Run one', onPress: onRunScenario }
@@ -43,7 +47,10 @@ export const PortfolioCard = memo(function PortfolioCard({
     <View style={styles.card}>
       <PressableSurface onPress={() => onOpen(id)} style={styles.body}>
         <View style={styles.heading}>
-          <AppText variant="rowTitle" style={styles.name}>
+          <AppText
+            variant="rowTitle"
+            style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          >
             {name}
           </AppText>
           <View style={styles.details}>
@@ -83,9 +90,9 @@ export const PortfolioCard = memo(function PortfolioCard({
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.card },
   body: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.xxs },
-  heading: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
-  name: { flex: 1 },
-  details: { maxWidth: '55%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  name: { flexGrow: 1 },
+  details: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   count: { flexShrink: 1 },
   footer: {
     flexDirection: 'row',

@@ -1,16 +1,19 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { PercentText } from '@/components/ui/PercentText';
 import { TextField } from '@/components/ui/TextField';
-import { spacing } from '@/constants/layout';
+import { sizes, spacing } from '@/constants/layout';
 import { Decimal } from '@/domain/decimal';
 import type { Holding } from '@/domain/portfolio/holding';
 import { formatPriceInput, parseUnitPrice } from '@/domain/portfolio/holdingForm';
 import { formatUnitPrice } from '@/domain/money';
 import { calculateChangePct } from '@/domain/percent';
 import { useLocale } from '@/hooks/useLocale';
+
+/** At the default text size. The field wraps beneath the labels when both cannot fit. */
+const MIN_COLUMN_WIDTH = 130;
 
 export type PriceRowProps = {
   holding: Holding;
@@ -38,6 +41,7 @@ export const PriceRow = memo(function PriceRow({
   onFocusInput,
 }: PriceRowProps): ReactElement {
   const locale = useLocale();
+  const columnStyle = { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
   const { id, ticker, exchange, currency, unitPrice } = holding;
   const [draft, setDraft] = useState(() => getDraft(id));
   const [hasBlurred, setHasBlurred] = useState(false);
@@ -52,7 +56,7 @@ export const PriceRow = memo(function PriceRow({
 
   return (
     <GroupedRow isFirst={index === 0} isLast={isLast} style={styles.row}>
-      <View style={styles.labels}>
+      <View style={[styles.labels, columnStyle]}>
         <AppText variant="rowTitle">
           {ticker}
           <AppText variant="caption" tone="secondary">{` ${exchange} · ${currency}`}</AppText>
@@ -79,7 +83,7 @@ export const PriceRow = memo(function PriceRow({
         returnKeyType={isLast ? 'done' : 'next'}
         submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
         onSubmitEditing={isLast ? undefined : () => onFocusInput(index + 1)}
-        style={styles.field}
+        style={[styles.field, columnStyle]}
         inputStyle={styles.input}
       />
     </GroupedRow>
@@ -89,12 +93,13 @@ export const PriceRow = memo(function PriceRow({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
     gap: spacing.md,
     padding: spacing.md,
     paddingLeft: spacing.lg,
   },
-  labels: { flex: 1, gap: spacing.xxs },
-  field: { width: '44%' },
+  labels: { flexGrow: 4, justifyContent: 'center', gap: spacing.xxs, minHeight: sizes.input },
+  field: { flexGrow: 1 },
   input: { paddingHorizontal: spacing.md, textAlign: 'right' },
 });

@@ -30,5 +30,5 @@ export function KeyValueRow({ label, value, valueTone }: KeyValueRowProps): Reac
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   label: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -61,7 +61,12 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.input, backgroundColor: colors.divider },
   segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
-  thumb: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.badge },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.badge,
+  },
   selectedThumb: { backgroundColor: colors.actionFill },
   selectedLabel: { color: colors.onActionFill },
 });

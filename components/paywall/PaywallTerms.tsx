@@ -1,33 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
-import { Button, type ButtonProps } from '@/components/ui/Button';
 import { TextLink } from '@/components/ui/TextLink';
 import { spacing } from '@/constants/layout';
-import type { PaywallNotice } from '@/domain/account/paywallText';
 
-export type PaywallFooterProps = {
-  notice: PaywallNotice | null;
-  action: ButtonProps;
+export type PaywallTermsProps = {
   isRestoring: boolean;
   onRestore: () => void;
   onOpenTerms: () => void;
   onOpenPrivacy: () => void;
 };
 
-export function PaywallFooter({
-  notice,
-  action,
+/** The renewal notice and the links that the stores require on a paywall. */
+export function PaywallTerms({
   isRestoring,
   onRestore,
   onOpenTerms,
   onOpenPrivacy,
-}: PaywallFooterProps): ReactElement {
+}: PaywallTermsProps): ReactElement {
   return (
     <>
-      {notice && <Banner {...notice} />}
-      <Button variant="pro" {...action} />
       <AppText variant="caption" tone="secondary" align="center">
         Renews automatically until you cancel in the store.
       </AppText>
