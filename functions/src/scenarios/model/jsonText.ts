@@ -6,8 +6,8 @@ const CODE_FENCE_PATTERN = /^```(?:json)?[ \t]*\r?\n([\s\S]*?)^```/im;
  * that an endpoint adds when it ignores `response_format`. Text with no object is unchanged.
  */
 export function extractJsonText(content: string): string {
-  const answer = content.replace(LEADING_REASONING_PATTERN, '');
-  const text = CODE_FENCE_PATTERN.exec(answer)?.[1] ?? answer;
+  const visibleText = content.replace(LEADING_REASONING_PATTERN, '');
+  const text = CODE_FENCE_PATTERN.exec(visibleText)?.[1] ?? visibleText;
   const startIndex = text.indexOf('{');
   const endIndex = text.lastIndexOf('}');
   return startIndex >= 0 && endIndex > startIndex ? text.slice(startIndex, endIndex + 1) : content;
