@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { initializeDeviceAuth } from '@/lib/deviceAuth';
 import { createDeviceServices } from '@/lib/deviceServices';
 import type { AppServices } from '@/lib/services';
+import { createBrowserConnectivity } from './browserConnectivity';
 import { browserFilePicker } from './browserFilePicker';
 import { browserSharing } from './browserSharing';
 import { createSwitchableNetwork, modeStore } from './controls/modeStore';
@@ -43,6 +44,7 @@ function createBrowserServices(): PlatformServices {
   return {
     ...createDeviceServices(),
     ...createEmulatorServices(auth, getEmulatorAddresses(window.location.host)),
+    connectivity: createBrowserConnectivity(),
     sharing: browserSharing,
     filePicker: browserFilePicker,
   };
