@@ -52,6 +52,8 @@ export function buildInterpretationOutput(
     marketMoves: [{ label: 'US shares', change: -11, unit: 'percent' }],
     exchangeRates: input.exchangeRates.map(({ currency, currentRate }) => ({
       currency,
+      strongerCurrency: null,
+      changePct: 0,
       projectedRate: currentRate,
     })),
     episodeIds: ['rate-shock-2022'],

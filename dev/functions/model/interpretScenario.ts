@@ -79,10 +79,15 @@ function projectRates(
   const estimateAgainstUsd = (currency: string): number =>
     estimateLogReturn(theme, `${currency.toLowerCase()}Usd`, horizonDays);
   const baseReturn = parseStatedAudReturn(input) ?? estimateAgainstUsd(input.baseCurrency);
-  return input.exchangeRates.map(({ currency, currentRate }) => ({
-    currency,
-    projectedRate: currentRate * Math.exp(estimateAgainstUsd(currency) - baseReturn),
-  }));
+  return input.exchangeRates.map(({ currency, currentRate }) => {
+    const factor = Math.exp(estimateAgainstUsd(currency) - baseReturn);
+    return {
+      currency,
+      strongerCurrency: factor > 1 ? currency : input.baseCurrency,
+      changePct: Number(((factor - 1) * 100).toPrecision(4)),
+      projectedRate: currentRate * factor,
+    };
+  });
 }
 
 function sumWeights(holdings: readonly ModelHolding[]): number {

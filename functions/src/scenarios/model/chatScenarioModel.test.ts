@@ -19,7 +19,7 @@ let endpoint: Awaited<ReturnType<typeof startChatEndpoint>>;
 afterEach(() => endpoint.close());
 
 /** Runs an analysis. `responders` answer the first requests in turn, and the rest are valid. */
-async function analyse(
+async function runAnalysis(
   responders: ChatResponder[] = [],
   { input = buildScenarioInput(), settings = {}, options = {} } = {},
 ) {
@@ -41,7 +41,7 @@ function sendPartialBody(response: ServerResponse, onSent?: () => void) {
 
 describe('a request', () => {
   it('goes to the configured URL with the configured key', async () => {
-    await analyse();
+    await runAnalysis();
 
     expect(endpoint.requests[0]).toMatchObject({
       path: '/v1/chat/completions',
@@ -50,7 +50,7 @@ describe('a request', () => {
   });
 
   it('has only the fields that every endpoint accepts', async () => {
-    await analyse();
+    await runAnalysis();
 
     expect(endpoint.requests[0]?.body).toEqual({
       model: 'loopback-model',
@@ -64,13 +64,13 @@ describe('a request', () => {
   });
 
   it('has reasoning_effort when it is configured', async () => {
-    await analyse([], { settings: { reasoningEffort: 'low' } });
+    await runAnalysis([], { settings: { reasoningEffort: 'low' } });
 
     expect(endpoint.requests[0]?.body).toHaveProperty('reasoning_effort', 'low');
   });
 
   it('repeats the schema in the prompt', async () => {
-    await analyse();
+    await runAnalysis();
 
     const body = endpoint.requests[0]?.body;
     expect(body?.messages[0]?.content).toContain(
@@ -85,7 +85,7 @@ describe('a request', () => {
       holdings: [buildModelHolding({ exchange: text })],
     });
 
-    await analyse([], { input });
+    await runAnalysis([], { input });
 
     expect(endpoint.requests.map((request) => request.input)).toMatchObject([input, input]);
     expect(endpoint.requests.map(({ body }) => body.messages[0]?.content).join()).not.toContain(
@@ -94,7 +94,7 @@ describe('a request', () => {
   });
 
   it('of stage 2 has the figures of the selected episodes only', async () => {
-    await analyse();
+    await runAnalysis();
 
     expect(endpoint.requests[1]?.body.messages[0]?.content).toContain(
       '\nusTechnology|US technology|USD|-33.1\n',
@@ -109,7 +109,7 @@ describe('a response', () => {
     ['prose', 'Here is the analysis: ', ' I hope it helps.'],
     ['a reasoning block', '<think>Try {"a": 1}.</think>\n', ''],
   ])('inside %s needs no repair', async (_name, prefix, suffix) => {
-    await analyse([
+    await runAnalysis([
       (response, request) =>
         sendJson(response, 200, buildCompletion(prefix + buildValidContent(request) + suffix)),
     ]);
@@ -118,7 +118,7 @@ describe('a response', () => {
   });
 
   it('of prose alone gets a repair request with the reply and the violation', async () => {
-    await analyse([respondWith(200, buildCompletion('Shares would fall.'))]);
+    await runAnalysis([respondWith(200, buildCompletion('Shares would fall.'))]);
 
     expect(endpoint.requests[1]?.body.messages.slice(2)).toEqual([
       { role: 'assistant', content: 'Shares would fall.' },
@@ -129,7 +129,7 @@ describe('a response', () => {
   it.each([['{"refusal":'], [null]])(
     'truncated to %j is repaired with twice the token limit',
     async (content) => {
-      await analyse([respondWith(200, buildCompletion(content, 'length'))]);
+      await runAnalysis([respondWith(200, buildCompletion(content, 'length'))]);
 
       expect(endpoint.requests.map(({ body }) => body.max_completion_tokens)).toEqual([
         4000, 8000, 4000,
@@ -138,9 +138,11 @@ describe('a response', () => {
   );
 
   it('truncated twice is invalid_output', async () => {
-    const truncate = respondWith(200, buildCompletion('{"refusal":', 'length'));
+    const sendTruncatedBody = respondWith(200, buildCompletion('{"refusal":', 'length'));
 
-    await expect(analyse([truncate, truncate])).rejects.toMatchObject({ code: 'invalid_output' });
+    await expect(runAnalysis([sendTruncatedBody, sendTruncatedBody])).rejects.toMatchObject({
+      code: 'invalid_output',
+    });
   });
 
   it.each([
@@ -153,7 +155,9 @@ describe('a response', () => {
     ],
     ['a filtered prompt', 400, { error: { code: 'content_filter' } }],
   ])('with %s is refused', async (_name, status, body) => {
-    await expect(analyse([respondWith(status, body)])).rejects.toMatchObject({ code: 'refused' });
+    await expect(runAnalysis([respondWith(status, body)])).rejects.toMatchObject({
+      code: 'refused',
+    });
   });
 });
 
@@ -171,7 +175,7 @@ describe('a failed request', () => {
       (response) => sendPartialBody(response, () => response.destroy()),
     ],
   ])('is repeated after %s', async (_name, responder) => {
-    expect((await analyse([responder])).projections).toHaveLength(1);
+    expect((await runAnalysis([responder])).projections).toHaveLength(1);
   });
 
   it.each([
@@ -187,7 +191,7 @@ describe('a failed request', () => {
     ['an error body that is an array', 400, [{ error: { code: 400 } }], {}],
     ['a body that is no completion', 200, { choices: [] }, {}],
   ])('is model_unavailable at once after %s', async (_name, status, body, headers) => {
-    await expect(analyse([respondWith(status, body, headers)])).rejects.toMatchObject({
+    await expect(runAnalysis([respondWith(status, body, headers)])).rejects.toMatchObject({
       code: 'model_unavailable',
     });
     expect(endpoint.requests).toHaveLength(1);
@@ -196,14 +200,14 @@ describe('a failed request', () => {
   it('is model_unavailable after three server errors', async () => {
     const responders = Array(5).fill(respondWith(500, {}, { 'retry-after': '0' }));
 
-    await expect(analyse(responders)).rejects.toMatchObject({ code: 'model_unavailable' });
+    await expect(runAnalysis(responders)).rejects.toMatchObject({ code: 'model_unavailable' });
     expect(endpoint.requests).toHaveLength(3);
   });
 
   it('keeps the message of the provider out of the error', async () => {
     const responder = respondWith(401, { error: { message: 'Incorrect key: test-key' } });
 
-    await expect(analyse([responder])).rejects.toMatchObject({
+    await expect(runAnalysis([responder])).rejects.toMatchObject({
       message: expect.not.stringContaining('test-key'),
     });
   });
@@ -214,7 +218,7 @@ describe('the deadline and cancellation', () => {
     ['headers never arrive', () => undefined],
     ['the body stalls', (response) => sendPartialBody(response)],
   ])('give timeout when %s', async (_name, responder) => {
-    await expect(analyse([responder], { options: { timeoutMs: 500 } })).rejects.toMatchObject({
+    await expect(runAnalysis([responder], { options: { timeoutMs: 500 } })).rejects.toMatchObject({
       code: 'timeout',
     });
   });
@@ -223,19 +227,21 @@ describe('the deadline and cancellation', () => {
     const responder = respondWith(429, {}, { 'retry-after': '60' });
     const options = { signal: AbortSignal.timeout(500) };
 
-    await expect(analyse([responder], { options })).rejects.toMatchObject({ name: 'TimeoutError' });
+    await expect(runAnalysis([responder], { options })).rejects.toMatchObject({
+      name: 'TimeoutError',
+    });
   });
 
   it('close the connections of all parallel batches', async () => {
     const controller = new AbortController();
     const closeEvents: Promise<unknown>[] = [];
-    const stall: ChatResponder = (response) => {
+    const stallResponse: ChatResponder = (response) => {
       if (closeEvents.push(once(response, 'close')) === 10)
         controller.abort(new Error('Cancelled'));
     };
     const input = buildScenarioInput({ holdings: buildModelHoldings(50) });
 
-    const analysis = analyse([sendValidCompletion, ...Array(10).fill(stall)], {
+    const analysis = runAnalysis([sendValidCompletion, ...Array(10).fill(stallResponse)], {
       input,
       options: { signal: controller.signal },
     });

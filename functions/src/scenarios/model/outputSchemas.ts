@@ -7,7 +7,7 @@ export const MAX_HORIZON_DAYS = 3650;
 const MAX_LIST_LENGTH = 6;
 const MAX_EPISODE_COUNT = 3;
 
-/** The prompts ask for much shorter text; these limits reject only runaway output. */
+/** The prompts ask for much shorter text; these limits reject only excessive output. */
 function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength);
 }
@@ -28,6 +28,16 @@ function createOptionalTextSchema(maxLength: number): z.ZodType<string | null> {
     .overwrite((text) => text || null);
 }
 
+/** States one move three times, so that `findRateViolation` can detect an inverted rate. */
+const rateOutputSchema = z.object({
+  currency: currencySchema,
+  strongerCurrency: currencySchema.nullable().default(null),
+  changePct: z.number(),
+  projectedRate: z.number().positive(),
+});
+
+export type RateOutput = z.infer<typeof rateOutputSchema>;
+
 const interpretationSchema = z.object({
   title: createTextSchema(60).min(1),
   horizonDays: z.number().int().min(1).max(MAX_HORIZON_DAYS),
@@ -43,9 +53,7 @@ const interpretationSchema = z.object({
       }),
     )
     .overwrite((moves) => moves.slice(0, MAX_LIST_LENGTH)),
-  exchangeRates: z.array(
-    z.object({ currency: currencySchema, projectedRate: z.number().positive() }),
-  ),
+  exchangeRates: z.array(rateOutputSchema),
   riskFactors: pointsSchema,
 });
 

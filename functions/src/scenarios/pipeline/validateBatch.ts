@@ -9,7 +9,12 @@ import {
   type HoldingOutput,
 } from '../model/outputSchemas';
 import type { BatchInput, ModelHolding, ModelResponse } from '../model/scenarioModel';
-import { createInvalid, findSetViolations, parseResponse, type Validation } from './validation';
+import {
+  createInvalidResult,
+  findSetViolations,
+  parseResponse,
+  type Validation,
+} from './validation';
 
 const CHANGE_DECIMAL_PLACES = 6;
 
@@ -36,7 +41,7 @@ function buildProjection(
   const currencyChangePct = currencyChanges.get(output.exposureCurrency);
   if (currencyChangePct === undefined) {
     const currencies = [...currencyChanges.keys()].join(', ');
-    return createInvalid([
+    return createInvalidResult([
       `${path} exposureCurrency must be one of ${currencies}, received ${output.exposureCurrency}`,
     ]);
   }
@@ -45,7 +50,7 @@ function buildProjection(
   const pctChange = compoundChanges(priceChangePct, currencyChangePct);
   // Positive rates and a price change of at least -100 cannot compound to less than -100.
   if (Decimal(pctChange).gt(MAX_CHANGE_PCT)) {
-    return createInvalid([
+    return createInvalidResult([
       `${path} priceChangePct compounded with the currency change must be in [${MIN_CHANGE_PCT}, ${MAX_CHANGE_PCT}], received ${pctChange}`,
     ]);
   }
@@ -82,5 +87,7 @@ export function validateBatch(
     if (projection.isValid) projections.push(projection.value);
     else violations.push(...projection.violations);
   }
-  return violations.length > 0 ? createInvalid(violations) : { isValid: true, value: projections };
+  return violations.length > 0
+    ? createInvalidResult(violations)
+    : { isValid: true, value: projections };
 }

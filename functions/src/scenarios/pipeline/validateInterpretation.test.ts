@@ -8,7 +8,7 @@ import { validateInterpretation } from './validateInterpretation';
 const INPUT = buildScenarioInput();
 const OIL_MOVE = { label: 'Oil', change: 1, unit: 'percent' };
 const EPISODE_IDS = ['rate-shock-2022', 'yield-spike-2023', 'taper-tantrum-2013'];
-const USD_RATE = { currency: 'USD', projectedRate: 1.56 };
+const USD_RATE = { currency: 'USD', strongerCurrency: 'USD', changePct: 4, projectedRate: 1.56 };
 
 function validateOverrides(overrides: object) {
   return validateInterpretation(
@@ -35,10 +35,15 @@ describe('validateInterpretation', () => {
     [
       'an extra rate',
       'exchangeRates',
-      [USD_RATE, { currency: 'AUD', projectedRate: 1 }],
+      [USD_RATE, { currency: 'AUD', strongerCurrency: null, changePct: 0, projectedRate: 1 }],
       [USD_RATE],
     ],
-    ['a lower-case currency', 'exchangeRates', [{ ...USD_RATE, currency: 'usd' }], [USD_RATE]],
+    [
+      'a lower-case currency',
+      'exchangeRates',
+      [{ ...USD_RATE, currency: 'usd', strongerCurrency: 'usd' }],
+      [USD_RATE],
+    ],
   ])('normalises %s', (_name, key, value, expectedValue) => {
     expect(validateOverrides({ [key]: value })).toMatchObject({
       value: { interpretation: { [key]: expectedValue } },
@@ -58,6 +63,7 @@ describe('validateInterpretation', () => {
       { exchangeRates: [{ ...USD_RATE, projectedRate: 1e-200 }] },
       'within a factor',
     ],
+    ['an inverted rate', { exchangeRates: [{ ...USD_RATE, projectedRate: 0.641 }] }, 'inverted'],
     ['an invented episode', { episodeIds: ['tulip-mania-1637'] }, 'episodeIds'],
     ['a horizon of zero', { horizonDays: 0 }, 'horizonDays'],
     ['a blank title', { title: ' ' }, 'title'],

@@ -4,10 +4,13 @@ import type { Assumptions } from '@/domain/result/result';
 import { interpretationOutputSchema, type Interpretation } from '../model/outputSchemas';
 import type { ModelResponse, ScenarioInput } from '../model/scenarioModel';
 import { RATE_SIGNIFICANT_DIGITS } from './snapshots';
-import { createInvalid, findSetViolations, parseResponse, type Validation } from './validation';
-
-/** Allows a hyperinflation, and bounds the length of the stored decimals. */
-const MAX_RATE_FACTOR = 1000;
+import { findRateViolation, type RatePair } from './validateRate';
+import {
+  createInvalidResult,
+  findSetViolations,
+  parseResponse,
+  type Validation,
+} from './validation';
 
 interface MarketView {
   interpretation: Interpretation;
@@ -25,27 +28,13 @@ function omitUnrequestedRates(
   return { ...interpretation, exchangeRates };
 }
 
-function pairRates(
-  interpretation: Interpretation,
-  input: ScenarioInput,
-): Assumptions['exchangeRates'] {
+/** Returns each projected rate with its current rate, in the order of the input. */
+function pairRates(interpretation: Interpretation, input: ScenarioInput): RatePair[] {
   return input.exchangeRates.flatMap(({ currency, currentRate }) =>
     interpretation.exchangeRates
       .filter((rate) => rate.currency === currency)
-      .map(({ projectedRate }) => ({
-        currency,
-        currentRate: Decimal(currentRate).toFixed(),
-        projectedRate: Decimal(projectedRate).prec(RATE_SIGNIFICANT_DIGITS).toFixed(),
-      })),
+      .map((rate) => ({ ...rate, currentRate })),
   );
-}
-
-function findRateViolations(exchangeRates: Assumptions['exchangeRates']): string[] {
-  return exchangeRates.flatMap(({ currency, currentRate, projectedRate }) => {
-    const factor = Decimal(projectedRate).div(currentRate);
-    if (factor.lte(MAX_RATE_FACTOR) && factor.gte(1 / MAX_RATE_FACTOR)) return [];
-    return `exchangeRates: projectedRate of ${currency} must be within a factor of ${MAX_RATE_FACTOR} of ${currentRate}`;
-  });
 }
 
 /** Validates the response of stage 1. Throws `refused` when it is a refusal. */
@@ -60,20 +49,20 @@ export function validateInterpretation(
   if (refusal && !output) throw new AppError('refused', 'The model refused the scenario');
   // With both, `refusal` can be a remark such as "I cannot give advice", so it decides nothing.
   if (refusal || !output) {
-    return createInvalid(['Exactly one of refusal and interpretation must be null']);
+    return createInvalidResult(['Exactly one of refusal and interpretation must be null']);
   }
 
   const interpretation = omitUnrequestedRates(output, input);
-  const exchangeRates = pairRates(interpretation, input);
+  const rates = pairRates(interpretation, input);
   const violations = [
     ...findSetViolations(
       'exchangeRates',
       input.exchangeRates.map(({ currency }) => currency),
       interpretation.exchangeRates.map(({ currency }) => currency),
     ),
-    ...findRateViolations(exchangeRates),
+    ...rates.flatMap((rate) => findRateViolation(rate, input.baseCurrency) ?? []),
   ];
-  if (violations.length > 0) return createInvalid(violations);
+  if (violations.length > 0) return createInvalidResult(violations);
 
   const assumptions: Assumptions = {
     title: interpretation.title,
@@ -82,7 +71,11 @@ export function validateInterpretation(
       ...move,
       change: Decimal(move.change).round(2).toFixed(),
     })),
-    exchangeRates,
+    exchangeRates: rates.map(({ currency, currentRate, projectedRate }) => ({
+      currency,
+      currentRate: Decimal(currentRate).toFixed(),
+      projectedRate: Decimal(projectedRate).prec(RATE_SIGNIFICANT_DIGITS).toFixed(),
+    })),
     episodeIds: interpretation.episodeIds,
   };
   return { isValid: true, value: { interpretation, assumptions } };

@@ -1,2 +1,2 @@
 /** Stored with every result. Increment it when a prompt or an output schema changes. */
-export const PROMPT_VERSION = '1';
+export const PROMPT_VERSION = '2';
