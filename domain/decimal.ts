@@ -26,5 +26,5 @@ export function sumDecimals(values: readonly (Decimal | DecimalString)[]): Decim
 
 /** Counts significant decimal places: `1.500` has one. */
 export function countDecimalPlaces(value: DecimalString): number {
-  return Decimal(value).toFixed().split('.')[1]?.length ?? 0;
+  return value.split('.')[1]?.replace(/0+$/, '').length ?? 0;
 }

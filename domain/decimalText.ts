@@ -1,4 +1,4 @@
-import { Decimal, type DecimalString } from './decimal';
+import type { DecimalString } from './decimal';
 
 /** The value of a written number under each convention; null where the text breaks it. */
 export interface DecimalReadings {
@@ -18,12 +18,20 @@ const NUMBER_WITH_CURRENCY = new RegExp(
 
 /** Accepts groups of three digits, and the Indian groups of two before the last one. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}(([.,'’\s])(\d{3}\2)*|([.,])(\d{2}\4)+)\d{3}$/;
+const DIGITS_ONLY = /^\d*$/;
 
+/** Returns the number without grouping, redundant zeros or the sign of a zero. */
 function parseDigits(digits: string, sign: string, decimalMark: string): DecimalString | null {
-  const [integerPart = '', fractionPart = '', ...extraParts] = digits.split(decimalMark);
-  const isIntegerValid = /^\d*$/.test(integerPart) || GROUPED_INTEGER.test(integerPart);
-  if (extraParts.length > 0 || !isIntegerValid || !/^\d*$/.test(fractionPart)) return null;
-  return Decimal(`${sign}0${integerPart.replace(/\D/g, '')}.${fractionPart}0`).toFixed();
+  const markIndex = digits.indexOf(decimalMark);
+  const integerPart = markIndex < 0 ? digits : digits.slice(0, markIndex);
+  const fractionPart = digits.slice(integerPart.length + 1);
+  if (!DIGITS_ONLY.test(fractionPart)) return null;
+  if (!DIGITS_ONLY.test(integerPart) && !GROUPED_INTEGER.test(integerPart)) return null;
+
+  const integer = integerPart.replace(/^0+|\D/g, '') || '0';
+  const fraction = fractionPart.replace(/0+$/, '');
+  const magnitude = fraction ? `${integer}.${fraction}` : integer;
+  return magnitude === '0' ? magnitude : sign + magnitude;
 }
 
 /** Reads a number as people write it: with grouping, a sign, or a currency symbol or code. */

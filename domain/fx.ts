@@ -27,9 +27,8 @@ export function convertAmount(
 ): DecimalString | null {
   const fromMajor = getMajorCurrency(fromCurrency);
   const toMajor = getMajorCurrency(toCurrency);
-  const scaledAmount = Decimal(amount)
-    .times(getUnitsPerMajorUnit(toCurrency))
-    .div(getUnitsPerMajorUnit(fromCurrency));
+  const unitRatio = getUnitsPerMajorUnit(toCurrency) / getUnitsPerMajorUnit(fromCurrency);
+  const scaledAmount = Decimal(amount).times(unitRatio);
   if (fromMajor === toMajor) return scaledAmount.toFixed();
 
   const fromRate = fxRates?.rates[fromMajor];

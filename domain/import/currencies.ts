@@ -1,5 +1,6 @@
 import { normaliseCurrencyCode } from '../currency';
 import { getCurrencyName } from '../portfolio/currencyOptions';
+import { isBareNumberText } from './numbers';
 
 const CURRENCY_MARKS: readonly [RegExp, string][] = [
   [/GBp/, 'GBX'],
@@ -39,6 +40,7 @@ export function parseCurrencyCode(text: string): string | null {
 
 /** Returns the currency that a cell or heading names. A bare `$` or `¥` names none. */
 export function findCurrency(text: string): string | null {
+  if (isBareNumberText(text)) return null;
   const markedCurrency = CURRENCY_MARKS.find(([pattern]) => pattern.test(text))?.[1];
   const words = text.split(/[^a-z]+/i);
   return markedCurrency ?? words.map(parseCurrencyCode).find(Boolean) ?? null;

@@ -1,7 +1,7 @@
 import { mapHeadings } from './headings';
 import { getCell, type Row } from './rows';
 
-/** The rows of the positions section that are no position. Lots repeat their summary's quantity. */
+/** The rows of the positions section that are not positions. Lots repeat their summary's quantity. */
 const IGNORED_ROW_TYPE = /^openpositions,(header|(sub)?total|notes|data,lot)/;
 
 /** Every row of a statement starts with its section and its kind: `openpositions,data,summary`. */
@@ -30,7 +30,8 @@ function readInstruments(rows: readonly Row[]): Map<string, string[]> {
 
 /** Turns an Interactive Brokers statement into one plain table. Other rows are returned as is. */
 export function flattenStatement(rows: Row[]): Row[] {
-  const [header] = selectRows(rows, 'openpositions,header');
+  const candidateRows = rows.filter((row) => /positions/i.test(getCell(row, 0)));
+  const [header] = selectRows(candidateRows, 'openpositions,header');
   if (!header) return rows;
 
   const { ticker } = mapHeadings(header.cells);

@@ -3,10 +3,18 @@ import { readDecimalText, type DecimalReadings } from '../decimalText';
 
 export type DecimalMark = '.' | ',';
 
+/** Most number cells have this form, which `isNumberCell` accepts without parsing. */
+const PLAIN_NUMBER = /^\d{1,20}(\.\d{1,20})?$/;
 const SCIENTIFIC_NOTATION = /^-?\d+([.,]\d+)?E[+-]?\d{1,2}$/;
+
+/** True for text of only digits and marks, which has no sign, unit or currency to look for. */
+export function isBareNumberText(text: string): boolean {
+  return /^[\d.,]*$/.test(text);
+}
 
 /** Adds the forms of exports to those that people type: `(5)`, `5-`, `182.45p` and `1.5E-05`. */
 export function readNumberCell(cell: string): DecimalReadings {
+  if (isBareNumberText(cell)) return readDecimalText(cell);
   const text = cell
     .toUpperCase()
     .replace(/^\((.*)\)$|^(.*\d)-$/, '-$1$2')
@@ -26,8 +34,13 @@ export function parseNumberCell(cell: string, decimalMark: DecimalMark): Decimal
     : (withDecimalComma ?? withDecimalPoint);
 }
 
+/** Only a mark before exactly three digits, as in `1,234`, can have two readings. */
+export function isAmbiguousCell(cell: string): boolean {
+  return /[.,]\d{3}(?![\d.,])/.test(cell) && readNumberCell(cell).isAmbiguous;
+}
+
 export function isNumberCell(cell: string): boolean {
-  return parseNumberCell(cell, '.') !== null;
+  return PLAIN_NUMBER.test(cell) || (/\d/.test(cell) && parseNumberCell(cell, '.') !== null);
 }
 
 /** Returns the mark on which the unambiguous cells agree; null if there is none, or both occur. */

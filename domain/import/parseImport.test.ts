@@ -152,7 +152,7 @@ describe('cells', () => {
   });
 });
 
-describe('rows left out', () => {
+describe('skipped rows', () => {
   it.each([
     [`${HEADER}USD,500,1`, 'cash'],
     ['Symbol,Qty,Last,Action\nKO,3,60,Dividend', 'cash'],

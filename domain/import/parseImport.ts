@@ -1,10 +1,10 @@
-import { Decimal } from '../decimal';
+import { countDecimalPlaces, Decimal, type DecimalString } from '../decimal';
 import type { DecimalReadings } from '../decimalText';
 import { MAX_QUANTITY_DECIMAL_PLACES } from '../portfolio/holding';
 import { findCurrencyHint } from './currencies';
 import type { Columns } from './headings';
-import { inferDecimalMark, readNumberCell, type DecimalMark } from './numbers';
-import { readPosition, type Position, type SkippedRow } from './positions';
+import { inferDecimalMark, isAmbiguousCell, readNumberCell, type DecimalMark } from './numbers';
+import { readRows, type Position, type SkippedRow } from './positions';
 import { getCell } from './rows';
 import { findTextProblem, SOURCE_MESSAGES } from './source';
 import { findTable, type Table } from './table';
@@ -40,42 +40,51 @@ function findAmbiguousNumber({ rows, columns }: Table): AmbiguousNumber | null {
   for (const row of rows) {
     for (const columnIndex of [columns.quantity, columns.price, columns.value]) {
       const text = getCell(row, columnIndex);
-      const readings = readNumberCell(text);
-      if (readings.isAmbiguous) return { ...readings, line: row.line, text };
+      if (isAmbiguousCell(text)) return { ...readNumberCell(text), line: row.line, text };
     }
   }
   return null;
 }
 
-/** Sums the lots of each listing. The first lot that has a price supplies it. */
+/** The first lot that has a price supplies it. */
+function addLot(position: Position, lot: Position): Position {
+  return {
+    ...(position.unitPrice === null ? lot : position),
+    line: position.line,
+    quantity: Decimal(position.quantity).plus(lot.quantity).toFixed(),
+  };
+}
+
+/** Sums the lots of each listing. */
 function mergeLots(lots: readonly Position[]): Position[] {
   const positionsByKey = new Map<string, Position>();
   for (const lot of lots) {
     const key = [lot.ticker, lot.exchange, lot.currency].join().toUpperCase();
-    const previous = positionsByKey.get(key) ?? { ...lot, quantity: '0' };
-    positionsByKey.set(key, {
-      ...(previous.unitPrice === null ? lot : previous),
-      line: previous.line,
-      quantity: Decimal(previous.quantity).plus(lot.quantity).toFixed(),
-    });
+    const previous = positionsByKey.get(key);
+    positionsByKey.set(key, previous ? addLot(previous, lot) : lot);
   }
   return [...positionsByKey.values()];
+}
+
+function roundQuantity(quantity: DecimalString): DecimalString {
+  if (countDecimalPlaces(quantity) <= MAX_QUANTITY_DECIMAL_PLACES) return quantity;
+  return Decimal(quantity).round(MAX_QUANTITY_DECIMAL_PLACES).toFixed();
 }
 
 function readPositions(
   table: Table,
   decimalMark: DecimalMark,
 ): Pick<ParsedImport, 'positions' | 'skippedRows' | 'roundedTickers'> {
-  const entries = table.rows.flatMap((row) => readPosition(row, table, decimalMark) ?? []);
+  const entries = readRows(table, decimalMark);
   const skippedRows = entries.filter((entry) => 'reason' in entry);
   const positions: Position[] = [];
   const roundedTickers: string[] = [];
   for (const position of mergeLots(entries.filter((entry) => 'ticker' in entry))) {
     const { line, ticker } = position;
-    const quantity = Decimal(position.quantity).round(MAX_QUANTITY_DECIMAL_PLACES);
-    if (quantity.gt(0)) positions.push({ ...position, quantity: quantity.toFixed() });
+    const quantity = roundQuantity(position.quantity);
+    if (Number(quantity) > 0) positions.push({ ...position, quantity });
     else skippedRows.push({ line, label: ticker, reason: 'non_positive_quantity' });
-    if (!quantity.eq(position.quantity)) roundedTickers.push(ticker);
+    if (quantity !== position.quantity) roundedTickers.push(ticker);
   }
   skippedRows.sort((first, second) => first.line - second.line);
   return { positions, skippedRows, roundedTickers };

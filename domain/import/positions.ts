@@ -4,7 +4,7 @@ import { findCurrency } from './currencies';
 import { getQuoteCurrency, parseExchange } from './exchanges';
 import type { ColumnField } from './headings';
 import { isNumberCell, parseNumberCell, type DecimalMark } from './numbers';
-import { findAmountCurrency, resolvePrice, type Amount, type Price } from './price';
+import { resolvePrice, type Amount, type Price } from './price';
 import { getCell, type Row } from './rows';
 import type { Table } from './table';
 import { isProbableTicker, isTickerCell, padTicker, parseListing, type Listing } from './tickers';
@@ -33,6 +33,7 @@ export interface SkippedRow {
   reason: keyof typeof SKIP_REASON_LABELS;
 }
 
+type AmountField = 'price' | 'value';
 type CellReader = (field: ColumnField) => string;
 
 const TOTAL_LABEL = /\b(sub)?totals?\b|^(summe|gesamt|totaal)/i;
@@ -56,8 +57,9 @@ function isPositionRow(row: Row, readCell: CellReader): boolean {
   if (!tickerCell && !readCell('price') && row.cells.some((cell) => TOTAL_LABEL.test(cell))) {
     return false;
   }
-  const otherCells = row.cells.filter((cell) => cell !== tickerCell);
-  const hasNumber = /\d/.test(readCell('quantity')) || otherCells.some(isNumberCell);
+  const hasNumber =
+    /\d/.test(readCell('quantity')) ||
+    row.cells.some((cell) => cell !== tickerCell && isNumberCell(cell));
   return hasNumber || isProbableTicker(tickerCell) || TRAILING_NUMBER_PAIR.test(tickerCell);
 }
 
@@ -92,8 +94,8 @@ function inferCurrency(
   priceCell: string,
 ): string | null {
   // London quotes in pence or pounds, and a coin in any currency, unless the ticker says which.
-  const isOpen = exchange === 'LSE' || exchange === 'Crypto';
-  const currency = listing.currency ?? (isOpen ? null : getQuoteCurrency(exchange));
+  const hasSeveralCurrencies = exchange === 'LSE' || exchange === 'Crypto';
+  const currency = listing.currency ?? (hasSeveralCurrencies ? null : getQuoteCurrency(exchange));
   // The code of every dollar ends in D. U+FFFD is an undecodable symbol, such as a pound sign.
   const isContradicted = priceCell.includes('$')
     ? !currency?.endsWith('D')
@@ -101,19 +103,20 @@ function inferCurrency(
   return isContradicted ? null : currency;
 }
 
-/** Reads one row. Returns null for a row that is not a position. A sale has a negative quantity. */
-export function readPosition(
+/** Returns null for a row that is not a position. A sale has a negative quantity. */
+function readPosition(
   row: Row,
   { header, columns }: Table,
   decimalMark: DecimalMark,
+  headingCurrencies: Record<AmountField, string | null>,
 ): Position | SkippedRow | null {
   const readCell: CellReader = (field) => getCell(row, columns[field]);
   if (!isPositionRow(row, readCell)) return null;
 
-  const readHeading: CellReader = (field) => getCell({ ...row, cells: header }, columns[field]);
-  const readAmount = (field: ColumnField): Amount => ({
+  const readHeading: CellReader = (field) => getCell({ cells: header }, columns[field]);
+  const readAmount = (field: AmountField): Amount => ({
     value: parseNumberCell(readCell(field), decimalMark),
-    currency: findAmountCurrency(readCell(field), readHeading(field)),
+    currency: findCurrency(readCell(field)) ?? headingCurrencies[field],
   });
   const skipRow = (reason: SkippedRow['reason']): SkippedRow => ({
     line: row.line,
@@ -153,4 +156,14 @@ export function readPosition(
     currency:
       price.currency ?? (canInferCurrency ? inferCurrency(listing, exchange, priceText) : null),
   };
+}
+
+/** Returns each row's position, or the reason why it is skipped. */
+export function readRows(table: Table, decimalMark: DecimalMark): (Position | SkippedRow)[] {
+  const { header, columns, rows } = table;
+  const headingCurrencies = {
+    price: findCurrency(getCell({ cells: header }, columns.price)),
+    value: findCurrency(getCell({ cells: header }, columns.value)),
+  };
+  return rows.flatMap((row) => readPosition(row, table, decimalMark, headingCurrencies) ?? []);
 }

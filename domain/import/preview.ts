@@ -62,13 +62,14 @@ export function createPreview(input: PreviewInput): { rows: PreviewRow[]; questi
 
   const rows = positions.map((position): PreviewRow => {
     const { line, assetType, quantity, unitPrice } = position;
-    const market = resolveMarket(position, answers, accountCurrency);
+    const { exchange, currency } = resolveMarket(position, answers, accountCurrency);
     const fileDraft: HoldingDraft = {
-      ...market,
-      ticker: padTicker(position.ticker, market.exchange),
-      assetType: market.exchange === 'Crypto' ? 'crypto' : assetType,
+      ticker: padTicker(position.ticker, exchange),
+      exchange,
+      assetType: exchange === 'Crypto' ? 'crypto' : assetType,
       quantity,
       unitPrice: unitPrice ?? '',
+      currency,
     };
     const correction = corrections[line];
     const key = getListingKey(correction ?? fileDraft);

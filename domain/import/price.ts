@@ -1,5 +1,4 @@
 import { Decimal, type DecimalString } from '../decimal';
-import { findCurrency } from './currencies';
 
 export interface Price {
   unitPrice: DecimalString | null;
@@ -19,13 +18,13 @@ const MAX_DECIMAL_PLACES = 12;
 /** Brokers round prices and values, so their product differs slightly. */
 const VALUE_TOLERANCE = 0.01;
 
-export function findAmountCurrency(cell: string, heading: string): string | null {
-  return findCurrency(cell) ?? findCurrency(heading);
-}
-
-function roundPrice(price: Decimal): DecimalString | null {
-  const roundedPrice = price.prec(SIGNIFICANT_DIGITS).round(MAX_DECIMAL_PLACES);
-  return roundedPrice.gt(0) ? roundedPrice.toFixed() : null;
+/** Returns null for a price that is not positive once rounded. */
+function roundPrice(price: DecimalString): DecimalString | null {
+  const roundedPrice =
+    price.length <= SIGNIFICANT_DIGITS
+      ? price
+      : Decimal(price).prec(SIGNIFICANT_DIGITS).round(MAX_DECIMAL_PLACES).toFixed();
+  return Number(roundedPrice) > 0 ? roundedPrice : null;
 }
 
 function isClose(first: Decimal, second: Decimal): boolean {
@@ -39,24 +38,27 @@ export function resolvePrice(
   marketValue: Amount,
   rowCurrency: string | null,
 ): Price {
-  const unitPrice = price.value === null ? null : roundPrice(Decimal(price.value));
+  const unitPrice = price.value === null ? null : roundPrice(price.value);
   const currency = price.currency ?? rowCurrency;
-  if (quantity === null || marketValue.value === null || Decimal(quantity).eq(0)) {
+  if (quantity === null || marketValue.value === null || Number(quantity) === 0) {
     return { unitPrice, currency, isPriceDerived: false };
   }
 
-  const valuePerUnit = Decimal(marketValue.value).div(quantity);
+  const { value } = marketValue;
   const valueCurrency = marketValue.currency ?? rowCurrency;
   if (unitPrice === null) {
-    // A value beside a price in pence is usually in pounds, so its unit is left open.
+    // A value beside a price in pence is usually in pounds, so its currency is unknown.
     const derivedCurrency = marketValue.currency ?? (rowCurrency === 'GBX' ? null : rowCurrency);
-    return { unitPrice: roundPrice(valuePerUnit), currency: derivedCurrency, isPriceDerived: true };
+    const derivedPrice = roundPrice(Decimal(value).div(quantity).toFixed());
+    return { unitPrice: derivedPrice, currency: derivedCurrency, isPriceDerived: true };
   }
 
+  const matchesValue = (unitRatio: number): boolean =>
+    isClose(Decimal(value).times(unitRatio), Decimal(unitPrice).times(quantity));
   // Brokers label London listings GBP even where the price is in pence.
-  if (valueCurrency === 'GBP' && isClose(valuePerUnit.times(100), Decimal(unitPrice))) {
+  if (valueCurrency === 'GBP' && matchesValue(100)) {
     return { unitPrice, currency: price.currency ?? 'GBX', isPriceDerived: false };
   }
-  const impliedCurrency = isClose(valuePerUnit, Decimal(unitPrice)) ? valueCurrency : null;
-  return { unitPrice, currency: currency ?? impliedCurrency, isPriceDerived: false };
+  const resolvedCurrency = currency ?? (matchesValue(1) ? valueCurrency : null);
+  return { unitPrice, currency: resolvedCurrency, isPriceDerived: false };
 }

@@ -26,7 +26,7 @@ const MAX_COLUMN_COUNT = 200;
 /** A longer line is prose, not a typed holding or padded columns. */
 const MAX_SPACED_LINE_LENGTH = 1_000;
 
-export function getCell({ cells }: Row, columnIndex: number | undefined): string {
+export function getCell({ cells }: Pick<Row, 'cells'>, columnIndex: number | undefined): string {
   return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
 }
 
@@ -48,26 +48,38 @@ function splitTypedLine(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Splits an undelimited line: a typed holding, a header, or padded columns. */
-function splitAtSpaces(text: string): string[] {
-  if (text.length > MAX_SPACED_LINE_LENGTH || /[\t\n;|]|, /.test(text)) return [text];
+/** Returns the values of a line that starts with a ticker and a quantity, or else null. */
+function readTypedHolding(text: string): string[] | null {
+  // No ticker has a comma, so the lines of a CSV file need no splitting.
+  if (/^\S*,/.test(text)) return null;
   const values = splitTypedLine(text);
   const [ticker = '', secondValue = '', thirdValue = ''] = values;
   const quantity = findKnownExchange(secondValue) ? thirdValue : secondValue;
-  if (isNumberCell(quantity) && isTickerCell(ticker)) return values;
-  if (/\s\s/.test(text)) return text.split(/\s{2,}/);
-  const words = text.split(' ');
-  return /^[a-z\s]+$/i.test(text) && words.every(isKnownHeading) ? words : [text];
+  return isNumberCell(quantity) && isTickerCell(ticker) ? values : null;
 }
 
-export function splitRows(text: string, delimiter: string): SplitText {
-  // Papa Parse recognises an opening quotation mark only as the first character of a cell.
-  const cleanText = text
+/** Splits an undelimited line: a typed holding, a header, or padded columns. */
+function splitAtSpaces(text: string): string[] {
+  if (text.length > MAX_SPACED_LINE_LENGTH || /[\t\n;|]|, /.test(text)) return [text];
+  const values = readTypedHolding(text);
+  if (values) return values;
+  if (/\s\s/.test(text)) return text.split(/\s{2,}/);
+  const isHeader = /^[a-z\s]+$/i.test(text) && text.split(' ').every(isKnownHeading);
+  return isHeader ? text.split(' ') : [text];
+}
+
+/** Papa Parse recognises an opening quotation mark only as the first character of a cell. */
+export function normaliseText(text: string): string {
+  return text
     .normalize('NFKC')
     .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
     .replace(/\r\n?/g, '\n')
     .replace(/(^|[\n\t;,|]) +"/g, '$1"');
-  const { data, errors } = Papa.parse<string[]>(cleanText, { delimiter, newline: '\n' });
+}
+
+/** `text` must come from `normaliseText`. */
+export function splitRows(text: string, delimiter: string): SplitText {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   let nextLine = 1;
   const rows = data.map((rawCells): Row => {
     const line = nextLine;

@@ -19,7 +19,7 @@ it.each(EXPLICIT_SAMPLES)('reads %s exactly', (name) => {
 describe.each(IMPLICIT_SAMPLES)('%s', (name) => {
   const expected = readExpected(name);
 
-  it('reports the rows that are left out', () => {
+  it('reports the skipped rows', () => {
     expect(summariseImport(readSample(name)).skippedRows).toEqual(expected.skippedRows);
   });
 

@@ -6,7 +6,7 @@ import type { PreviewRow } from './preview';
 
 export interface Selection {
   rows: PreviewRow[];
-  /** How many new holdings the portfolio has room for. */
+  /** The number of new holdings that the portfolio can take. */
   capacity: number;
   /** True when the file has more new holdings than `capacity`. */
   isOverCapacity: boolean;

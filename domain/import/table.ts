@@ -3,7 +3,7 @@ import { findSectionCurrency } from './currencies';
 import { isKnownHeading, isUnusedHeading, mapHeadings, type Columns } from './headings';
 import { flattenStatement } from './interactiveBrokers';
 import { isNumberCell } from './numbers';
-import { getCell, splitRows, type Row, type SplitText } from './rows';
+import { getCell, normaliseText, splitRows, type Row, type SplitText } from './rows';
 import { isProbableTicker, isTickerCell } from './tickers';
 
 export interface Table extends SplitText, ColumnMapping {
@@ -58,7 +58,7 @@ function addSectionCurrencies(rows: readonly Row[], { quantity }: Columns): Row[
     if (!isNumberCell(getCell(row, quantity))) {
       sectionCurrency = findSectionCurrency(row.cells.find(Boolean) ?? '');
     }
-    return { ...row, sectionCurrency };
+    return sectionCurrency ? { ...row, sectionCurrency } : row;
   });
 }
 
@@ -92,9 +92,14 @@ function createUnmappedTable(splitText: SplitText, dataRows: readonly Row[]): Ta
 }
 
 /** Uses the first delimiter that reveals a known header, or else the one with most data rows. */
-export function findTable(text: string): Table | null {
+export function findTable(sourceText: string): Table | null {
+  const text = normaliseText(sourceText);
+  // The pass for tabs also reads lines that have only spaces.
+  const delimiters = DELIMITERS.filter(
+    (delimiter) => delimiter === '\t' || text.includes(delimiter),
+  );
   const splitTexts: SplitText[] = [];
-  for (const delimiter of DELIMITERS) {
+  for (const delimiter of delimiters) {
     const splitText = splitRows(text, delimiter);
     const table = findHeadedTable(splitText);
     if (table) return table;

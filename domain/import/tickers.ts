@@ -22,6 +22,8 @@ function createListing(symbol: string, exchange: string | null): Listing {
 /** Separates a ticker from its exchange: `BHP.AX`, `BHP:ASX`, `ASX:BHP`, `BHP AU`, `BTC-USD`. */
 export function parseListing(cell: string): Listing {
   const symbol = cell.toUpperCase().replace(/^\$(?=[A-Z])|([.: ]US)?( EQUITY)?$/g, '');
+  if (/^[A-Z0-9]+$/.test(symbol)) return { ticker: symbol, exchange: null, currency: null };
+
   const [, coin, currency] = CRYPTO_PAIR.exec(symbol) ?? [];
   if (coin && currency) return { ticker: coin, exchange: 'Crypto', currency };
 
@@ -39,7 +41,7 @@ export function isTickerCell(cell: string): boolean {
   return cell !== 'null' && holdingSchema.shape.ticker.safeParse(parseListing(cell).ticker).success;
 }
 
-/** Tells a ticker from a one-word title or heading, for a row that has no numbers to go by. */
+/** Distinguishes a ticker from a one-word title or heading, for a row that has no numbers. */
 export function isProbableTicker(cell: string): boolean {
   return isTickerCell(cell) && !TITLE_WORD.test(parseListing(cell).ticker) && !isKnownHeading(cell);
 }

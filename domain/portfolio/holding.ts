@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { currencyCodeSchema } from '../currency';
-import { countDecimalPlaces, Decimal, decimalStringSchema } from '../decimal';
+import { countDecimalPlaces, decimalStringSchema } from '../decimal';
 import { timestampSchema } from '../time';
 
 const MAX_TICKER_LENGTH = 12;
@@ -35,13 +35,13 @@ export const ASSET_TYPE_LABELS: Readonly<Record<AssetType, string>> = {
 
 function createAmountSchema(maxDecimalPlaces: number): z.ZodString {
   return decimalStringSchema
-    .refine((value) => Decimal(value).gt(0), 'Enter a number greater than 0.')
+    .refine((value) => Number(value) > 0, 'Enter a number greater than 0.')
     .refine(
       (value) => countDecimalPlaces(value) <= maxDecimalPlaces,
       `Use at most ${maxDecimalPlaces} decimal places.`,
     )
     .refine(
-      (value) => Decimal(value).lt(10 ** MAX_INTEGER_DIGITS),
+      (value) => Number.parseInt(value, 10) < 10 ** MAX_INTEGER_DIGITS,
       `Use at most ${MAX_INTEGER_DIGITS} digits before the decimals.`,
     );
 }
