@@ -4,17 +4,21 @@ import { describeEdit } from '@/domain/portfolio/editText';
 import { ERROR_MESSAGES } from '@/domain/errorMessages';
 import type { ErrorCode } from '@/domain/errors';
 import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
-import type { RejectedEdit } from '@/domain/sync/queue';
+import type { QueueEntry, RejectedEdit } from '@/domain/sync/queue';
 import { formatCount } from '@/domain/textFormat';
 import { useLocale } from '@/hooks/useLocale';
+import { BlockedQueueNotice } from './BlockedQueueNotice';
 
 export type SyncNoticesProps = {
   isOnline: boolean;
   syncErrorCode: ErrorCode | null;
   pendingEdits: readonly PortfolioEdit[];
+  /** The edit that keeps failing, with the edits that depend on it. */
+  blockingEntries: readonly QueueEntry[];
   rejectedEdits: readonly RejectedEdit[];
   hasUnreadableEdits: boolean;
   onRetry: () => void;
+  onDiscardEdits: (ids: string[]) => void;
   onDismissRejectedEdit: (id: string) => void;
   onDismissUnreadableEdits: () => void;
 };
@@ -24,9 +28,11 @@ export function SyncNotices({
   isOnline,
   syncErrorCode,
   pendingEdits,
+  blockingEntries,
   rejectedEdits,
   hasUnreadableEdits,
   onRetry,
+  onDiscardEdits,
   onDismissRejectedEdit,
   onDismissUnreadableEdits,
 }: SyncNoticesProps): ReactElement {
@@ -51,6 +57,9 @@ export function SyncNotices({
           message={ERROR_MESSAGES[syncErrorCode]}
           action={{ label: 'Sync now', onPress: onRetry }}
         />
+      )}
+      {isOnline && blockingEntries.length > 0 && (
+        <BlockedQueueNotice entries={blockingEntries} onDiscard={onDiscardEdits} />
       )}
       {hasUnreadableEdits && (
         <Banner

@@ -20,6 +20,14 @@ export function isRejected(entry: QueueEntry): entry is RejectedEdit {
   return entry.errorCode !== null;
 }
 
+/** Returns the first of `pendingEntries` and, if it creates a portfolio, that portfolio's edits. */
+export function listFirstEntryWithDependants(pendingEntries: readonly QueueEntry[]): QueueEntry[] {
+  const firstEdit = pendingEntries[0]?.edit;
+  return firstEdit?.kind === 'createPortfolio'
+    ? pendingEntries.filter(({ edit }) => edit.portfolioId === firstEdit.portfolioId)
+    : pendingEntries.slice(0, 1);
+}
+
 /**
  * Returns the entries of `batch` that the server rejected. An edit of a portfolio whose creation
  * was rejected takes the creation's reason, since that portfolio was never deleted.

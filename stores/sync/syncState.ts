@@ -15,6 +15,8 @@ export interface SyncData {
   unreadableIds: string[];
   /** Why the last sync failed; null after a success. */
   syncErrorCode: ErrorCode | null;
+  /** True once the first pending edit has failed repeatedly while online, and then alone. */
+  isQueueBlocked: boolean;
 }
 
 export interface SyncState extends SyncData {
@@ -22,6 +24,8 @@ export interface SyncState extends SyncData {
   submitEdit(edit: PortfolioEdit): Promise<void>;
   /** Sends every edit submitted before the call, and pulls. Rejects with an `AppError`. */
   synchronise(): Promise<void>;
+  /** Removes pending edits permanently. Call it only after the user has confirmed. */
+  discardPendingEdits(ids: readonly string[]): void;
   dismissRejectedEdit(id: string): void;
   dismissUnreadableEdits(): void;
   /** Takes the account that another callable returned, unless a newer one is known. */
@@ -38,4 +42,5 @@ export const INITIAL_SYNC_DATA: SyncData = {
   rejectedEdits: [],
   unreadableIds: [],
   syncErrorCode: null,
+  isQueueBlocked: false,
 };

@@ -20,6 +20,9 @@ import { loadQueue, removeQueueEntries, saveQueueEntry } from './queueStorage';
 import { loadSnapshot, saveSnapshot } from './snapshotStorage';
 import { INITIAL_SYNC_DATA, type SyncState, type SyncStore } from './syncState';
 
+/** After this many failures the first edit is sent alone, to find an edit that always fails. */
+const MAX_BATCH_FAILURE_COUNT = 3;
+
 interface SyncStoreOptions {
   onAccountDeleted(): void;
   getDeviceTimeMs(): number;
@@ -40,12 +43,15 @@ export function createSyncStore(
   /** Entries that the server has merged, and that stay stored until the snapshot is. */
   let acknowledgedIds: string[] = [];
   let lastSequenceNumber = 0;
+  /** Consecutive calls that carried edits and failed while the device was online. */
+  let failedSendCount = 0;
   let isHydrated = false;
 
   const store = createStore<SyncState>(() => ({
     ...INITIAL_SYNC_DATA,
     submitEdit,
     synchronise: scheduler.synchronise,
+    discardPendingEdits,
     dismissRejectedEdit,
     dismissUnreadableEdits,
     applyAccount,
@@ -56,17 +62,20 @@ export function createSyncStore(
     return new Date(getDeviceTimeMs() + snapshot.serverOffsetMs);
   }
 
-  async function hydrate(): Promise<void> {
+  function calculateQueueState(pendingEntries: QueueEntry[]): Partial<SyncState> {
+    const portfolios = applyPendingEdits(snapshot.portfolios, pendingEntries);
+    return { portfolios, pendingEntries, isQueueBlocked: false };
+  }
+
+  async function hydrateStore(): Promise<void> {
     const [storedSnapshot, queue] = await Promise.all([loadSnapshot(storage), loadQueue(storage)]);
-    const pendingEntries = queue.entries.filter((entry) => !isRejected(entry));
     snapshot = storedSnapshot;
     storedPortfolios = snapshot.portfolios;
     lastSequenceNumber = queue.entries.at(-1)?.sequenceNumber ?? 0;
     isHydrated = true;
     store.setState({
+      ...calculateQueueState(queue.entries.filter((entry) => !isRejected(entry))),
       account: snapshot.account,
-      portfolios: applyPendingEdits(snapshot.portfolios, pendingEntries),
-      pendingEntries,
       rejectedEdits: queue.entries.filter(isRejected),
       unreadableIds: queue.unreadableIds,
     });
@@ -79,7 +88,7 @@ export function createSyncStore(
   /** Runs `update` exclusively, once the stored state is loaded, unless the session has ended. */
   function runUpdate<T>(update: () => Promise<T> | T): Promise<T> {
     return updateQueue.enqueue(async () => {
-      if (!isHydrated) await hydrate();
+      if (!isHydrated) await hydrateStore();
       assertSessionIsActive(signal);
       return update();
     });
@@ -117,15 +126,14 @@ export function createSyncStore(
     response: CallableOutput<'sync'>,
   ): Promise<void> {
     const state = store.getState();
-    const pendingEntries = state.pendingEntries.slice(batch.length);
     const rejectedEdits = collectRejectedEdits(batch, response.rejections, state.rejectedEdits);
     const rejectedIds = rejectedEdits.map(({ id }) => id);
     snapshot = applyPull(snapshot, response, getDeviceTimeMs());
     acknowledgedIds.push(...batch.map(({ id }) => id).filter((id) => !rejectedIds.includes(id)));
+    failedSendCount = 0;
     store.setState({
+      ...calculateQueueState(state.pendingEntries.filter((entry) => !batch.includes(entry))),
       account: snapshot.account,
-      portfolios: applyPendingEdits(snapshot.portfolios, pendingEntries),
-      pendingEntries,
       rejectedEdits: [...state.rejectedEdits, ...rejectedEdits],
       syncErrorCode: null,
     });
@@ -136,11 +144,25 @@ export function createSyncStore(
     await persistSnapshot().catch(reportError);
   }
 
+  async function sendBatch(batch: readonly QueueEntry[]): Promise<CallableOutput<'sync'>> {
+    const mutations = batch.map((entry) => mutationSchema.parse(entry));
+    try {
+      return await api.call('sync', { userId, cursor: snapshot.cursor, mutations });
+    } catch (error) {
+      const isStillPending = store.getState().pendingEntries.some((entry) => entry === batch[0]);
+      if (isStillPending && services.connectivity.isOnline() && !signal.aborted) {
+        failedSendCount += 1;
+        store.setState({ isQueueBlocked: failedSendCount > MAX_BATCH_FAILURE_COUNT });
+      }
+      throw error;
+    }
+  }
+
   async function runSync(): Promise<void> {
     const pendingEntries = await runUpdate(() => store.getState().pendingEntries);
-    const batch = pendingEntries.slice(0, MAX_BATCH_SIZE);
-    const mutations = batch.map((entry) => mutationSchema.parse(entry));
-    const response = await api.call('sync', { userId, cursor: snapshot.cursor, mutations });
+    const batchSize = failedSendCount < MAX_BATCH_FAILURE_COUNT ? MAX_BATCH_SIZE : 1;
+    const batch = pendingEntries.slice(0, batchSize);
+    const response = await sendBatch(batch);
     await runUpdate(() => applyResponse(batch, response));
     if (pendingEntries.length > batch.length) await runSync();
   }
@@ -156,6 +178,15 @@ export function createSyncStore(
       store.setState({ account: snapshot.account });
       return persistSnapshot();
     }).catch(reportError);
+  }
+
+  function discardPendingEdits(ids: readonly string[]): void {
+    runUpdate(async () => {
+      const { pendingEntries } = store.getState();
+      await removeQueueEntries(storage, ids);
+      failedSendCount = 0;
+      store.setState(calculateQueueState(pendingEntries.filter(({ id }) => !ids.includes(id))));
+    }).then(scheduler.synchroniseInBackground, reportError);
   }
 
   function dismissRejectedEdit(id: string): void {

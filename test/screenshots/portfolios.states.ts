@@ -105,6 +105,19 @@ it('no exchange rates', async () => {
   await captureState(page, 'portfolios-no-rates');
 });
 
+it('an edit that keeps failing', async () => {
+  const { page } = await openPortfolio('/holding');
+  await fillFields(page, { Ticker: 'CSL', Quantity: '12', 'Unit price': '178.40' });
+  await failCallable(page, 'sync', 'internal');
+  await pressButton(page, 'Save holding');
+  await waitForText(page, 'Still not syncing');
+  await captureState(page, 'portfolios-queue-blocked');
+
+  await pressButton(page, 'Discard oldest change');
+  await waitForText(page, 'Discard 1 change?');
+  await captureState(page, 'portfolios-discard-edit');
+});
+
 it('pending and rejected edits', async () => {
   const { page, user, portfolio } = await openPortfolio('/holding');
   await fillFields(page, { Ticker: 'CSL', Quantity: '12', 'Unit price': '178.40' });
