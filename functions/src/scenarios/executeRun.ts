@@ -18,11 +18,7 @@ interface ProgressWriter {
 }
 
 /** Writes one update at a time, without delaying the analysis, and skips superseded updates. */
-function createProgressWriter(
-  context: UserContext,
-  runId: string,
-  onError: (error: unknown) => void,
-): ProgressWriter {
+function createProgressWriter(context: UserContext, runId: string): ProgressWriter {
   let latestProgress: AnalysisProgress;
   let pendingWrites: Promise<unknown> = Promise.resolve();
   return {
@@ -30,7 +26,7 @@ function createProgressWriter(
       latestProgress = progress;
       pendingWrites = pendingWrites
         .then(() => (progress === latestProgress ? saveProgress(context, runId, progress) : null))
-        .catch(onError);
+        .catch((error: unknown) => logger.warn(`A progress update of run ${runId} failed`, error));
     },
     flush: () => pendingWrites,
   };
@@ -52,10 +48,7 @@ async function analyseUntilEnded(
     },
     (error) => logger.warn(`The listener of run ${run.id} failed`, error),
   );
-  const progressWriter = createProgressWriter(context, run.id, (error) => {
-    if (getErrorCode(error) === 'account_deleted') controller.abort(new RunEndedError());
-    else logger.warn(`A progress update of run ${run.id} failed`, error);
-  });
+  const progressWriter = createProgressWriter(context, run.id);
 
   try {
     return await analyseScenario(input, {

@@ -31,7 +31,7 @@ export function getRemainingMs({ createdAt }: RunSummary, now: Date): number {
   return Date.parse(createdAt) + RUN_TIMEOUT_MS - now.getTime();
 }
 
-/** True for a run that is still stored as running at its deadline, as when its function died. */
+/** True for a run that is still stored as running at its deadline, as when its function crashed. */
 export function isOverdue(run: RunSummary, now: Date): boolean {
   return run.status === 'running' && getRemainingMs(run, now) <= 0;
 }

@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import type { UserRecord } from '@/domain/account/account';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { calculateProjection } from '@/domain/result/projection';
@@ -45,17 +45,21 @@ export function updateRun(
 }
 
 /**
- * Does not read the run, because a read lock would deadlock with a concurrent cancellation.
- * The counters of a run that has just ended can therefore still advance; its status cannot.
+ * Updates the progress of a run that is still running. A precondition replaces the transaction,
+ * whose read lock would deadlock with a concurrent cancellation.
  */
-export function saveProgress(
+export async function saveProgress(
   { firestore, user }: UserContext,
   runId: string,
   progress: AnalysisProgress,
 ): Promise<void> {
-  return runUserTransaction(firestore, user.id, async (transaction) => {
-    transaction.update(getRunReference(firestore, user.id, runId), { ...progress });
-  });
+  const snapshot = await getRunReference(firestore, user.id, runId).get();
+  if (snapshot.get('status') !== 'running') return;
+  await snapshot.ref
+    .update({ ...progress }, { lastUpdateTime: snapshot.updateTime })
+    .catch((error: { code?: number }) => {
+      if (error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+    });
 }
 
 /** Stores the timeout of an overdue run before returning it, so that it cannot succeed later. */

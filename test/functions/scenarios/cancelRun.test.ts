@@ -1,5 +1,7 @@
-import { buildHoldings, buildPortfolio } from '../../builders';
+import { saveProgress } from '@/functions/src/scenarios/runTransitions';
+import { buildHoldings, buildPortfolio, buildUnfinishedRun } from '../../builders';
 import { createFakeModel, waitForAbort } from '../../fakeModel';
+import { seedRun } from '../../seed';
 import { createTestServer } from '../harness';
 import { createDeferred, createPausedModel, createRunFixture } from './fixture';
 
@@ -86,9 +88,8 @@ describe('cancelRun', () => {
     await waitUntilPaused();
 
     resume();
-    const [cancelledRun, run] = await Promise.all([cancelRun(), pendingRun]);
+    const [, run] = await Promise.all([cancelRun(), pendingRun]);
 
-    expect(cancelledRun?.status).toBe(run?.status);
     expect([
       { status: 'cancelled', hasResult: false, usedCount: 0 },
       { status: 'succeeded', hasResult: true, usedCount: 1 },
@@ -97,6 +98,31 @@ describe('cancelRun', () => {
       hasResult: run?.result !== null,
       usedCount: await readUsedCount(),
     });
+  });
+
+  it('returns the same run as runScenario when it races with completion', async () => {
+    const { model, waitUntilPaused, resume } = createPausedModel();
+    const { startRun, cancelRun } = await createRunFixture({ model });
+    const pendingRun = startRun();
+    await waitUntilPaused();
+
+    resume();
+    const [cancelledRun, run] = await Promise.all([cancelRun(), pendingRun]);
+
+    expect(cancelledRun).toEqual(run);
+  });
+
+  it('is not followed by a progress update that was already in flight', async () => {
+    const { server, user, request, cancelRun, getRun, runs } = await createRunFixture();
+    await seedRun(server.firestore, user.id, buildUnfinishedRun({ id: request.runId }));
+    const runningSnapshot = await runs.doc(request.runId).get();
+    const cancelledRun = await cancelRun();
+    jest.spyOn(server.firestore, 'getAll').mockResolvedValueOnce([runningSnapshot]);
+
+    const progress = { title: 'Rate spike', projectedCount: 1, repairCount: 0 };
+    await saveProgress({ ...server.dependencies, user }, request.runId, progress);
+
+    expect(await getRun()).toEqual(cancelledRun);
   });
 
   it('returns the result when the run has already succeeded', async () => {
