@@ -48,9 +48,16 @@ function parseOutput(name: CallableName, output: unknown): unknown {
   return CONTRACTS[name].output.parse(output);
 }
 
-export function requireUserId({ userId }: Caller): string {
+function requireUserId({ userId }: Caller): string {
   if (userId === null) throw new AppError('unauthenticated', 'The request has no ID token');
   return userId;
+}
+
+/** Refuses a call that the app made for `userId` and sent with another user's ID token. */
+export function assertIsCaller(userId: string, callerId: string | null): void {
+  if (userId !== callerId) {
+    throw new AppError('unauthenticated', `userId ${userId} is not the user of the ID token`);
+  }
 }
 
 /** Defines a callable that needs no user record. */

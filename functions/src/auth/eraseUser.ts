@@ -26,13 +26,16 @@ function startDeletion(
 async function deleteRecords(user: UserRecord, dependencies: AuthDependencies): Promise<void> {
   const { firestore } = dependencies;
   const reference = getUserReference(firestore, user.id);
-  await revokeUserLinks(firestore, user.id);
-  await deleteUserReports(firestore, user.id);
-  await releaseUserPurchases(firestore, user.id);
-  await deleteSignInCode(user.email, dependencies);
-  await deleteEmailCounters(user.email, dependencies);
+  // The links are revoked before their runs are deleted, so that none reports `not_found`.
+  const [collections] = await Promise.all([
+    reference.listCollections(),
+    revokeUserLinks(firestore, user.id),
+    deleteUserReports(firestore, user.id),
+    releaseUserPurchases(firestore, user.id),
+    deleteSignInCode(user.email, dependencies),
+    deleteEmailCounters(user.email, dependencies),
+  ]);
   // `recursiveDelete(reference)` would delete the user document even after a descendant failed.
-  const collections = await reference.listCollections();
   await Promise.all(collections.map((collection) => firestore.recursiveDelete(collection)));
   await reference.delete();
 }

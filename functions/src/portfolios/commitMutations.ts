@@ -18,6 +18,15 @@ import { getUserCollection, getUserReference } from '../collections';
 import { runUserTransaction } from '../users';
 import { createActivePortfoliosQuery, parsePortfolios } from './portfolioQueries';
 
+export interface Commit {
+  /** As the batch left it. */
+  account: Account;
+  /** The account's `revision` before the batch. */
+  previousRevision: number;
+  changedPortfolios: Portfolio[];
+  rejections: Rejection[];
+}
+
 async function readExistingDocuments<T>(
   transaction: Transaction,
   collection: CollectionReference,
@@ -37,23 +46,35 @@ async function readPortfolios(
   mutations: readonly Mutation[],
 ): Promise<Portfolio[]> {
   const edits = mutations.flatMap(({ edit }) => portfolioEditSchema.safeParse(edit).data ?? []);
-  const editedPortfolios = await readExistingDocuments(
-    transaction,
-    getUserCollection(firestore, userId, 'portfolios'),
-    edits.map(({ portfolioId }) => portfolioId),
-    portfolioSchema,
-  );
-  if (!edits.some(({ kind }) => kind === 'createPortfolio')) return editedPortfolios;
-
-  const activeDocuments = await transaction.get(createActivePortfoliosQuery(firestore, userId));
-  return editedPortfolios.reduce(upsertPortfolio, parsePortfolios(activeDocuments));
+  const [editedPortfolios, activePortfolios] = await Promise.all([
+    readExistingDocuments(
+      transaction,
+      getUserCollection(firestore, userId, 'portfolios'),
+      edits.map(({ portfolioId }) => portfolioId),
+      portfolioSchema,
+    ),
+    edits.some(({ kind }) => kind === 'createPortfolio')
+      ? transaction.get(createActivePortfoliosQuery(firestore, userId)).then(parsePortfolios)
+      : [],
+  ]);
+  return editedPortfolios.reduce(upsertPortfolio, activePortfolios);
 }
 
-/** Merges a batch in one transaction, and returns the account as the transaction left it. */
-export function commitMutations(
+/** Merges a batch in one transaction. An empty batch needs none. */
+export async function commitMutations(
   mutations: readonly Mutation[],
-  { firestore, user: { id: userId }, getCurrentTime }: UserContext,
-): Promise<{ account: Account; rejections: Rejection[] }> {
+  { firestore, user, getCurrentTime }: UserContext,
+): Promise<Commit> {
+  if (mutations.length === 0) {
+    return {
+      account: user,
+      previousRevision: user.revision,
+      changedPortfolios: [],
+      rejections: [],
+    };
+  }
+
+  const userId = user.id;
   const portfolioCollection = getUserCollection(firestore, userId, 'portfolios');
   const deviceCollection = getUserCollection(firestore, userId, 'devices');
   const deviceIds = mutations.map(({ deviceId }) => deviceId);
@@ -65,10 +86,10 @@ export function commitMutations(
     ]);
     const now = getCurrentTime();
     const result = mergeBatch({ account, portfolios, devices }, mutations, now);
-    const { revision, rejections } = result;
+    const { revision, changedPortfolios, rejections } = result;
     const expiresAt = Timestamp.fromDate(addMilliseconds(now, SYNC_RETENTION_MS));
 
-    for (const portfolio of result.changedPortfolios) {
+    for (const portfolio of changedPortfolios) {
       const document = portfolio.deletedAt === null ? portfolio : { ...portfolio, expiresAt };
       transaction.set(portfolioCollection.doc(portfolio.id), document);
     }
@@ -78,6 +99,7 @@ export function commitMutations(
     if (revision !== account.revision) {
       transaction.update(getUserReference(firestore, userId), { revision });
     }
-    return { account: { ...account, revision }, rejections };
+    const previousRevision = account.revision;
+    return { account: { ...account, revision }, previousRevision, changedPortfolios, rejections };
   });
 }

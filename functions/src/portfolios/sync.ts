@@ -1,17 +1,15 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Account } from '@/domain/account/account';
-import { AppError } from '@/domain/errors';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { canPullIncrementally, type Cursor } from '@/domain/sync/cursor';
-import { defineUserCallable } from '../callable';
+import { assertIsCaller, defineUserCallable } from '../callable';
 import { getUserCollection } from '../collections';
-import { commitMutations } from './commitMutations';
+import { commitMutations, type Commit } from './commitMutations';
 import { createActivePortfoliosQuery, parsePortfolios } from './portfolioQueries';
 
-/** Runs after `account` was read, so the result has every change up to `account.revision`. */
+/** Runs after the commit, so the result has every change up to `account.revision`. */
 async function pullPortfolios(
   firestore: Firestore,
-  account: Account,
+  { account, previousRevision, changedPortfolios }: Commit,
   cursor: Cursor | null,
   now: Date,
 ): Promise<{ isFullPull: boolean; portfolios: Portfolio[] }> {
@@ -19,7 +17,9 @@ async function pullPortfolios(
     const documents = await createActivePortfoliosQuery(firestore, account.id).get();
     return { isFullPull: true, portfolios: parsePortfolios(documents) };
   }
-  if (cursor.revision === account.revision) return { isFullPull: false, portfolios: [] };
+  // The batch made the only changes after the cursor, so no query is needed.
+  if (cursor.revision === previousRevision)
+    return { isFullPull: false, portfolios: changedPortfolios };
 
   const documents = await getUserCollection(firestore, account.id, 'portfolios')
     .where('revision', '>', cursor.revision)
@@ -29,15 +29,11 @@ async function pullPortfolios(
 
 export const sync = defineUserCallable('sync', async ({ userId, cursor, mutations }, context) => {
   const { firestore, user, getCurrentTime } = context;
-  if (userId !== user.id) {
-    throw new AppError('unauthenticated', `userId ${userId} is not the user of the ID token`);
-  }
+  assertIsCaller(userId, user.id);
 
-  const { account, rejections } =
-    mutations.length > 0
-      ? await commitMutations(mutations, context)
-      : { account: user, rejections: [] };
+  const commit = await commitMutations(mutations, context);
+  const { account, rejections } = commit;
   const now = getCurrentTime();
-  const pull = await pullPortfolios(firestore, account, cursor, now);
+  const pull = await pullPortfolios(firestore, commit, cursor, now);
   return { account, rejections, serverTime: now.toISOString(), ...pull };
 });

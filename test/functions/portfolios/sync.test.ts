@@ -1,3 +1,4 @@
+import { Query } from 'firebase-admin/firestore';
 import type { UserRecord } from '@/domain/account/account';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { SYNC_RETENTION_MS, type Cursor } from '@/domain/sync/cursor';
@@ -155,6 +156,29 @@ describe('pulling', () => {
       isFullPull: false,
       portfolios: [{ id, revision: 2 }],
     });
+  });
+
+  it('returns the changes of a batch without a query when the cursor was current', async () => {
+    const userId = await seedOwner([portfolio]);
+    const getQuery = jest.spyOn(Query.prototype, 'get');
+    const response = await callSync(
+      userId,
+      buildMutations([buildRenameEdit(id, 'Income')]),
+      seededCursor,
+    );
+    const queryCount = getQuery.mock.calls.length;
+    getQuery.mockRestore();
+    expect(response.portfolios).toMatchObject([{ name: 'Income', revision: 2 }]);
+    expect(queryCount).toBe(0);
+  });
+
+  it('returns another device’s change with those of the batch', async () => {
+    const otherPortfolio = buildPortfolio();
+    const userId = await seedOwner([portfolio, otherPortfolio]);
+    await callSync(userId, buildMutations([buildRenameEdit(otherPortfolio.id, 'Growth')]));
+    const mutations = buildMutations([buildRenameEdit(id, 'Income')]);
+    const { portfolios } = await callSync(userId, mutations, seededCursor);
+    expect(portfolios).toMatchObject([{ name: 'Growth' }, { name: 'Income' }]);
   });
 
   it('returns the tombstone of a portfolio that was deleted after the cursor', async () => {
