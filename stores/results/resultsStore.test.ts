@@ -8,7 +8,7 @@ import { createResultsStore } from './resultsStore';
 
 const result = buildResult();
 const savedResult = { ...buildSavedResult(), runId: result.runId };
-const page = { changes: [{ runId: result.runId, revision: 1, savedResult }], hasMore: false };
+const page = { changes: [{ runId: result.runId, revision: 3, savedResult }], hasMore: false };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -19,7 +19,7 @@ function launchStore(storage = createMemoryStorage()) {
     .mockResolvedValue({ results: [result] })
     .mockResolvedValueOnce(page);
   const { scope } = createTestScope({ userId: 'user', api: { call }, storage });
-  const account = buildUser({ savedResultsRevision: 1 });
+  const account = buildUser({ savedResultsRevision: 3 });
   const store = createResultsStore(
     scope,
     createStore(() => ({ account, applyAccount: jest.fn() })),
@@ -37,7 +37,7 @@ it('retries a failed download while the device is online', async () => {
   expect(await storage.getAllKeys()).toContain(`result/${result.runId}`);
 });
 
-it('does not repeat a download that the storage has no room for', async () => {
+it('does not repeat a download after storage_full', async () => {
   const setItem = () => Promise.reject(new Error('database or disk is full'));
   const { call, store } = launchStore({ ...createMemoryStorage(), setItem });
 
@@ -45,4 +45,15 @@ it('does not repeat a download that the storage has no room for', async () => {
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(call.mock.calls.map(([name]) => name)).toEqual(['pullSavedResults', 'getResults']);
+});
+
+it('ignores the late response of a change that a pull has superseded', async () => {
+  const { call, store } = launchStore();
+  await store.getState().synchronise();
+  const change = { runId: result.runId, revision: 2, savedResult: { ...savedResult, name: 'Old' } };
+  call.mockResolvedValueOnce({ change, previousRevision: 0, account: buildUser() });
+
+  await store.getState().renameSavedResult(result.runId, 'Old');
+
+  expect(store.getState().savedResults).toEqual([savedResult]);
 });

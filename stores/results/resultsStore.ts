@@ -56,8 +56,11 @@ export function createResultsStore(scope: UserScope, accountStore: AccountStore)
     const { change, previousRevision, account } = output;
     await hydration;
     const { revision } = store.getState();
-    // Advancing past another device's earlier change would skip it.
-    await applyChanges([change], revision === previousRevision ? change.revision : revision);
+    // A pull that finished first has applied this change, and possibly a later one.
+    if (change.revision > revision) {
+      // Advancing past another device's earlier change would skip it.
+      await applyChanges([change], revision === previousRevision ? change.revision : revision);
+    }
     accountStore.getState().applyAccount(account);
   }
 
