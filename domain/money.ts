@@ -18,10 +18,14 @@ export function formatMoney(amount: string, currency: string, locale: string): s
   return formatMoneyChange(amount, currency, locale).replace('+', '');
 }
 
+/** Returns the decimal places that pad `price` to the minor unit without rounding it. */
+export function getPriceDecimalPlaces(price: DecimalString, currency: string): number {
+  return Math.max(countDecimalPlaces(price), getMinorUnitDigits(currency));
+}
+
 /** Formats a unit price without a symbol, padded to the minor unit and never rounded. */
 export function formatUnitPrice(price: DecimalString, currency: string, locale: string): string {
-  const decimalPlaces = Math.max(countDecimalPlaces(price), getMinorUnitDigits(currency));
-  return formatMagnitude(price, locale, decimalPlaces);
+  return formatMagnitude(price, locale, getPriceDecimalPlaces(price, currency));
 }
 
 /** Formats a value for a text field: the locale's decimal separator and no grouping. */

@@ -83,7 +83,7 @@ it('fetches again when the rates become an hour old', async () => {
   expect(call).toHaveBeenCalledTimes(2);
 });
 
-it('fetches once for two simultaneous demands', async () => {
+it('fetches once for two concurrent calls', async () => {
   const { store, call } = await launchStore(fxRates, await createCache(0));
   await Promise.all([store.getState().refresh(), store.getState().refresh()]);
   expect(call).toHaveBeenCalledTimes(1);

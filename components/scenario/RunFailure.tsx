@@ -39,7 +39,7 @@ export function RunFailure({
   onEditScenario,
   onUpgrade,
 }: RunFailureProps): ReactElement {
-  const { title, message, quotaNote, remedy, retryLabel } = describeRunProblem(run);
+  const { title, message, quotaNote, suggestedAction, retryLabel } = describeRunProblem(run);
   const hasFailed = run.status === 'failed';
   const icon = FAILURE_ICONS[run.errorCode ?? 'network'] ?? 'alert-circle';
 
@@ -50,7 +50,7 @@ export function RunFailure({
   const footer = (
     <ButtonRow>
       <Button
-        variant={remedy === 'edit' ? 'primary' : 'secondary'}
+        variant={suggestedAction === 'edit' ? 'primary' : 'secondary'}
         label="Edit scenario"
         onPress={onEditScenario}
       />
@@ -58,7 +58,7 @@ export function RunFailure({
         <Button variant="pro" label="Upgrade to Pro" onPress={onUpgrade} />
       ) : (
         <Button
-          variant={remedy === 'retry' ? 'primary' : 'secondary'}
+          variant={suggestedAction === 'retry' ? 'primary' : 'secondary'}
           label={retryLabel}
           isUnavailable={!isOnline}
           onPress={onRetry}

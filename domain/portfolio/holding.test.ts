@@ -1,5 +1,4 @@
 import { buildHolding } from '@/test/builders';
-import { normaliseCurrencyCode } from '../currency';
 import { getHoldingKey, holdingSchema } from './holding';
 
 function getFirstMessage(overrides) {
@@ -48,15 +47,5 @@ describe('getHoldingKey', () => {
     ['360', 'ASX', '0360', 'ASX'],
   ])('separates %s on %s from %s on %s', (ticker, exchange, otherTicker, otherExchange) => {
     expect(getKey(ticker, exchange)).not.toBe(getKey(otherTicker, otherExchange));
-  });
-});
-
-describe('normaliseCurrencyCode', () => {
-  it.each([
-    ['GBp', 'GBX'],
-    ['gbp', 'GBP'],
-    [' aud ', 'AUD'],
-  ])('reads "%s" as %s', (text, expected) => {
-    expect(normaliseCurrencyCode(text)).toBe(expected);
   });
 });

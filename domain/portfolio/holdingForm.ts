@@ -1,5 +1,4 @@
-import { getMinorUnitDigits } from '../currency';
-import { countDecimalPlaces, Decimal, type DecimalString } from '../decimal';
+import { Decimal, type DecimalString } from '../decimal';
 import { ERROR_MESSAGES } from '../errorMessages';
 import {
   EXCHANGE_CURRENCIES,
@@ -12,7 +11,12 @@ import {
   type HoldingIdentity,
   type ListedExchange,
 } from './holding';
-import { formatDecimalInput, isAmbiguousDecimalInput, parseDecimalInput } from '../money';
+import {
+  formatDecimalInput,
+  getPriceDecimalPlaces,
+  isAmbiguousDecimalInput,
+  parseDecimalInput,
+} from '../money';
 
 export type ExchangeChoice = ListedExchange | 'Other';
 
@@ -77,7 +81,7 @@ export function splitExchange(name: string): Pick<HoldingForm, 'exchange' | 'oth
 
 /** Formats a holding's price for a text field, padded to the currency's minor unit. */
 export function formatPriceInput({ unitPrice, currency }: Holding, locale: string): string {
-  const decimalPlaces = Math.max(countDecimalPlaces(unitPrice), getMinorUnitDigits(currency));
+  const decimalPlaces = getPriceDecimalPlaces(unitPrice, currency);
   return formatDecimalInput(Decimal(unitPrice).toFixed(decimalPlaces), locale);
 }
 

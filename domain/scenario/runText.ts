@@ -10,13 +10,13 @@ export interface RunProblem {
   /** States whether the run counts against the quota. */
   quotaNote: string;
   /** The action that is most likely to help. */
-  remedy: 'retry' | 'edit';
+  suggestedAction: 'retry' | 'edit';
   retryLabel: string;
 }
 
 const FAILURES: Partial<Record<RunFailureCode, Partial<RunProblem>>> = {
   invalid_output: { title: 'That answer didn’t hold up' },
-  refused: { title: 'Scenario declined', remedy: 'edit' },
+  refused: { title: 'Scenario declined', suggestedAction: 'edit' },
   timeout: { title: 'That took too long' },
   model_unavailable: { title: 'The AI isn’t responding' },
   network: { title: 'The analysis didn’t start' },
@@ -26,18 +26,22 @@ const FAILURES: Partial<Record<RunFailureCode, Partial<RunProblem>>> = {
   },
   quota_exceeded: { title: 'No analyses left' },
   run_in_progress: { title: 'Another analysis is running' },
-  empty_portfolio: { title: 'Nothing to analyse', remedy: 'edit' },
+  empty_portfolio: { title: 'Nothing to analyse', suggestedAction: 'edit' },
   missing_rate: { title: 'Couldn’t value the portfolio' },
-  portfolio_deleted: { title: 'Portfolio not found', remedy: 'edit' },
-  not_found: { title: 'Portfolio not found', remedy: 'edit' },
-  edit_rejected: { title: 'A change wasn’t saved', remedy: 'edit', retryLabel: 'Analyse anyway' },
+  portfolio_deleted: { title: 'Portfolio not found', suggestedAction: 'edit' },
+  not_found: { title: 'Portfolio not found', suggestedAction: 'edit' },
+  edit_rejected: {
+    title: 'A change wasn’t saved',
+    suggestedAction: 'edit',
+    retryLabel: 'Analyse anyway',
+  },
 };
 
 const DISCONNECTION: RunProblem = {
   title: 'Connection lost',
   message: 'The analysis may still be running. We’ll keep checking.',
   quotaNote: 'It uses one analysis only if it finishes. Retry won’t use a second.',
-  remedy: 'retry',
+  suggestedAction: 'retry',
   retryLabel: 'Retry',
 };
 
@@ -45,7 +49,7 @@ const UNDELIVERED_CANCELLATION: RunProblem = {
   title: 'Not cancelled yet',
   message: 'We couldn’t reach Squall to stop the analysis. We’ll keep trying.',
   quotaNote: 'If it finishes first, it uses one analysis and the result will be in Scenarios.',
-  remedy: 'retry',
+  suggestedAction: 'retry',
   retryLabel: 'Try cancelling again',
 };
 
@@ -62,7 +66,7 @@ export function describeRunProblem(run: TrackedRun): RunProblem {
         ? 'One of your latest changes to this portfolio was turned down, so we stopped before analysing without it.'
         : ERROR_MESSAGES[errorCode],
     quotaNote: NO_CHARGE_NOTE,
-    remedy: 'retry',
+    suggestedAction: 'retry',
     retryLabel: 'Retry',
     ...FAILURES[errorCode],
   };

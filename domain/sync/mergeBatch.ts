@@ -8,7 +8,7 @@ import { getMutationId, rejectionSchema, type Mutation, type Rejection } from '.
 
 const MAX_STORED_REJECTION_COUNT = 500;
 
-/** What the server remembers of one `deviceId`, so that a resent mutation gets the same answer. */
+/** What the server stores for one `deviceId`, so that a resent mutation gets the same response. */
 export const deviceRecordSchema = z.object({
   schemaVersion: z.literal(1),
   id: z.uuid(),

@@ -13,7 +13,7 @@ setGlobalOptions({
   // Every function builds all dependencies, so every function receives all secrets.
   secrets: ['FX_FEED_URL', 'MODEL_API_KEY', 'SIGN_IN_SECRET', 'SMTP_URL'],
   memory: '512MiB',
-  // Bounds the bill. One instance serves 80 concurrent requests.
+  // Limits the cost. One instance serves 80 concurrent requests.
   maxInstances: 10,
 });
 

@@ -47,7 +47,7 @@ export function createRunHistoryStore({ api, storage, reportError }: UserScope):
     loadNextPage,
   }));
 
-  async function hydrate(): Promise<void> {
+  async function hydrateStore(): Promise<void> {
     const { value } = await readJson(storage, HISTORY_STORAGE_KEY, storedPageSchema);
     if (value) store.setState({ runs: value.runs, nextCursor: value.nextCursor, isLoaded: true });
   }
@@ -87,6 +87,6 @@ export function createRunHistoryStore({ api, storage, reportError }: UserScope):
     }
   }
 
-  void requestQueue.enqueue(hydrate);
+  void requestQueue.enqueue(hydrateStore);
   return store;
 }

@@ -90,14 +90,19 @@ describe('progress', () => {
     expect(device.getRuns().map(isDisconnected)).toEqual([false]);
   });
 
-  it('caches the result and reports the end of a succeeded run', async () => {
+  it('caches the result of a succeeded run', async () => {
     device.api.runScenario.mockImplementation(respondWithSuccess);
     const runId = await device.start();
     expect(device.cacheResult).toHaveBeenCalledWith(expect.objectContaining({ runId }));
+  });
+
+  it('calls onRunFinished once for a succeeded run', async () => {
+    device.api.runScenario.mockImplementation(respondWithSuccess);
+    await device.start();
     expect(device.onRunFinished).toHaveBeenCalledTimes(1);
   });
 
-  it('takes a timeout from polling when the function has died', async () => {
+  it('takes a timeout from polling when the function has crashed', async () => {
     device.api.getRun.mockImplementation(
       respondWithRun({ status: 'failed', errorCode: 'timeout' }),
     );
@@ -188,7 +193,7 @@ describe('after a restart', () => {
     expect(device.getRuns()).toMatchObject([{ id, status: 'succeeded', isAcknowledged: false }]);
   });
 
-  it('forgets a run whose outcome the user has seen', async () => {
+  it('does not restore a run whose outcome the user has seen', async () => {
     device.api.runScenario.mockImplementation(respondWithSuccess);
     device.acknowledgeRun(await device.start());
     await advanceTime();

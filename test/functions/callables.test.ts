@@ -11,7 +11,7 @@ const USER_NAMES = ALL_NAMES.filter((name) => ![...PUBLIC_NAMES, 'deleteAccount'
 
 const server = createTestServer();
 
-function call(userId: string | null, name: CallableName, input: unknown = {}) {
+function callFunction(userId: string | null, name: CallableName, input: unknown = {}) {
   return server.call(userId, name, input as never);
 }
 
@@ -22,26 +22,28 @@ it('has exactly one handler for every contract', () => {
 it.each([...USER_NAMES, 'deleteAccount' as const])(
   '%s refuses a signed-out caller',
   async (name) => {
-    await expect(call(null, name, { userId: randomUUID() })).rejects.toMatchObject({
+    await expect(callFunction(null, name, { userId: randomUUID() })).rejects.toMatchObject({
       code: 'unauthenticated',
     });
   },
 );
 
 it.each(USER_NAMES)('%s refuses a deleted user', async (name) => {
-  await expect(call(randomUUID(), name)).rejects.toMatchObject({ code: 'account_deleted' });
+  await expect(callFunction(randomUUID(), name)).rejects.toMatchObject({ code: 'account_deleted' });
 });
 
 it.each(USER_NAMES)('%s refuses a user whose deletion has started', async (name) => {
   const user = await server.seedUser({ deletionStartedAt: TEST_TIMESTAMP });
 
-  await expect(call(user.id, name)).rejects.toMatchObject({ code: 'account_deleted' });
+  await expect(callFunction(user.id, name)).rejects.toMatchObject({ code: 'account_deleted' });
 });
 
 describe.each([[null], ['text'], [[]]])('with the input %j', (input) => {
   it.each(ALL_NAMES)('%s rejects with invalid_input', async (name) => {
     const user = await server.seedUser();
 
-    await expect(call(user.id, name, input)).rejects.toMatchObject({ code: 'invalid_input' });
+    await expect(callFunction(user.id, name, input)).rejects.toMatchObject({
+      code: 'invalid_input',
+    });
   });
 });

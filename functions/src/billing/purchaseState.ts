@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { timestampSchema } from '@/domain/time';
 
-/** What a store said about a subscription at one time. */
+/** A subscription's state as a store reported it at one time. */
 export const purchaseStateSchema = z.object({
   /** The start of the billing period described. Null when the store describes only the latest. */
   purchasedAt: timestampSchema.nullable(),
@@ -18,7 +18,7 @@ export function findLatestTimestamp(timestamps: readonly (string | null)[]): str
   return presentTimestamps.sort().at(-1) ?? null;
 }
 
-/** Orders by billing period first, so that a refund of an earlier period spares the current one. */
+/** Orders by billing period first, so that refunding an earlier period does not end the current one. */
 export function isOlderState(state: PurchaseState, other: PurchaseState): boolean {
   return state.purchasedAt === other.purchasedAt
     ? state.observedAt < other.observedAt

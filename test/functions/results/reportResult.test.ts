@@ -3,7 +3,7 @@ import { buildSucceededRun, TEST_TIMESTAMP } from '@/test/builders';
 import { seedRun } from '@/test/seed';
 import { createTestServer } from '../harness';
 
-async function setUp() {
+async function createFixture() {
   const server = createTestServer();
   const user = await server.seedUser();
   const { id: runId } = await seedRun(server.firestore, user.id, buildSucceededRun());
@@ -11,7 +11,7 @@ async function setUp() {
     server,
     user,
     runId,
-    report: (comment = '', userId = user.id) =>
+    reportResult: (comment = '', userId = user.id) =>
       server.call(userId, 'reportResult', { runId, reason: 'misleading', comment }),
     async readReports() {
       const { docs } = await getRootCollection(server.firestore, 'reports').get();
@@ -21,9 +21,9 @@ async function setUp() {
 }
 
 it('stores the report with the ids that locate the run', async () => {
-  const { user, runId, report, readReports } = await setUp();
+  const { user, runId, reportResult, readReports } = await createFixture();
 
-  await report(' BHP is not a bank. ');
+  await reportResult(' BHP is not a bank. ');
 
   expect(await readReports()).toEqual([
     {
@@ -38,28 +38,28 @@ it('stores the report with the ids that locate the run', async () => {
 });
 
 it('refuses another user’s run', async () => {
-  const { server, report } = await setUp();
+  const { server, reportResult } = await createFixture();
   const otherUser = await server.seedUser();
 
-  await expect(report('', otherUser.id)).rejects.toMatchObject({ code: 'not_found' });
+  await expect(reportResult('', otherUser.id)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 it('refuses a comment of 501 characters', async () => {
-  const { report } = await setUp();
+  const { reportResult } = await createFixture();
 
-  await expect(report('x'.repeat(501))).rejects.toMatchObject({ code: 'invalid_input' });
+  await expect(reportResult('x'.repeat(501))).rejects.toMatchObject({ code: 'invalid_input' });
 });
 
 it('refuses the eleventh report of an hour', async () => {
-  const { report } = await setUp();
-  for (let index = 0; index < 10; index += 1) await report();
+  const { reportResult } = await createFixture();
+  for (let index = 0; index < 10; index += 1) await reportResult();
 
-  await expect(report()).rejects.toMatchObject({ code: 'rate_limited' });
+  await expect(reportResult()).rejects.toMatchObject({ code: 'rate_limited' });
 });
 
 it('is deleted with the account', async () => {
-  const { server, user, report, readReports } = await setUp();
-  await report();
+  const { server, user, reportResult, readReports } = await createFixture();
+  await reportResult();
 
   await server.call(user.id, 'deleteAccount', { userId: user.id });
 

@@ -5,7 +5,7 @@ import { createResultsDevice } from '@/test/support/resultsDevice';
 import { createTestServer } from '../harness';
 
 /** Seeds `savedCount` saved results, of which `result` is the first. */
-async function setUp(savedCount = 1) {
+async function createFixture(savedCount = 1) {
   const server = createTestServer();
   const { id: userId } = await server.seedUser();
   const result = buildResult();
@@ -17,7 +17,7 @@ async function setUp(savedCount = 1) {
 
 describe('synchronise', () => {
   it('makes a saved result readable offline on a new device', async () => {
-    const { device, result, runId } = await setUp();
+    const { device, result, runId } = await createFixture();
     await device.synchronise();
 
     device.isOnline = false;
@@ -28,7 +28,7 @@ describe('synchronise', () => {
   });
 
   it('pulls every page and downloads every batch', async () => {
-    const { device } = await setUp(101);
+    const { device } = await createFixture(101);
 
     await device.synchronise();
 
@@ -37,7 +37,7 @@ describe('synchronise', () => {
   });
 
   it('makes no call when the account is not ahead', async () => {
-    const { device } = await setUp();
+    const { device } = await createFixture();
     await device.synchronise();
     await device.restart();
     device.calls = [];
@@ -48,7 +48,7 @@ describe('synchronise', () => {
   });
 
   it('loads no result into memory', async () => {
-    const { device, runId } = await setUp();
+    const { device, runId } = await createFixture();
 
     await device.synchronise();
 
@@ -56,7 +56,7 @@ describe('synchronise', () => {
   });
 
   it('removes a result that another device deleted', async () => {
-    const { server, userId, device, runId } = await setUp();
+    const { server, userId, device, runId } = await createFixture();
     await device.synchronise();
     await server.call(userId, 'deleteSavedResult', { runId });
 
@@ -67,7 +67,7 @@ describe('synchronise', () => {
   });
 
   it('downloads an evicted result again', async () => {
-    const { device, runId } = await setUp();
+    const { device, runId } = await createFixture();
     await device.synchronise();
     await device.storage.removeItem(`result/${runId}`);
 
@@ -77,7 +77,7 @@ describe('synchronise', () => {
   });
 
   it('records the failure while offline', async () => {
-    const { device } = await setUp();
+    const { device } = await createFixture();
     device.isOnline = false;
 
     await device.synchronise();
@@ -86,7 +86,7 @@ describe('synchronise', () => {
   });
 
   it('lists the results and records storage_full when nothing can be written', async () => {
-    const { device } = await setUp();
+    const { device } = await createFixture();
     device.failingKeys = /./;
 
     await device.synchronise();
@@ -96,7 +96,7 @@ describe('synchronise', () => {
   });
 
   it('pulls an entry again after its shard could not be written', async () => {
-    const { device } = await setUp();
+    const { device } = await createFixture();
     device.failingKeys = /savedResults\//;
     await device.synchronise();
     device.failingKeys = null;
@@ -108,7 +108,7 @@ describe('synchronise', () => {
   });
 
   it('pulls everything again when a shard is corrupt', async () => {
-    const { device, runId } = await setUp();
+    const { device, runId } = await createFixture();
     await device.synchronise();
     await device.storage.setItem(`savedResults/${runId[0]}`, '{');
     await device.restart();
@@ -121,7 +121,7 @@ describe('synchronise', () => {
 
 describe('a change made on the device', () => {
   it('is listed without a pull', async () => {
-    const { device, runId } = await setUp();
+    const { device, runId } = await createFixture();
     await device.synchronise();
     device.calls = [];
 
@@ -133,7 +133,7 @@ describe('a change made on the device', () => {
   });
 
   it('does not skip another device’s earlier change', async () => {
-    const { server, userId, device, runId } = await setUp();
+    const { server, userId, device, runId } = await createFixture();
     await device.synchronise();
     const otherRun = await seedRun(server.firestore, userId, buildSucceededRun());
     server.advanceTime(1000);
@@ -148,7 +148,7 @@ describe('a change made on the device', () => {
 
 describe('loadResult', () => {
   it('fetches an unsaved result once', async () => {
-    const { server, userId, device } = await setUp();
+    const { server, userId, device } = await createFixture();
     const run = await seedRun(server.firestore, userId, buildSucceededRun());
     await device.getState().loadResult(run.id);
     await device.restart();
@@ -158,14 +158,14 @@ describe('loadResult', () => {
   });
 
   it('replaces a corrupt stored result', async () => {
-    const { device, result, runId } = await setUp();
+    const { device, result, runId } = await createFixture();
     await device.storage.setItem(`result/${runId}`, '{');
 
     expect(await device.getState().loadResult(runId)).toEqual(result);
   });
 
   it('rejects a run without a result with not_found', async () => {
-    const { server, userId, device } = await setUp();
+    const { server, userId, device } = await createFixture();
     const run = { ...buildSucceededRun(), status: 'cancelled', result: null } as const;
     await seedRun(server.firestore, userId, run);
 
@@ -175,7 +175,7 @@ describe('loadResult', () => {
 
 describe('cacheResult', () => {
   it('keeps the saved results and only the most recent unsaved ones', async () => {
-    const { device, runId } = await setUp();
+    const { device, runId } = await createFixture();
     await device.synchronise();
     const recentResults = Array.from({ length: MAX_RECENT_RESULT_COUNT }, () => buildResult());
 
@@ -188,7 +188,7 @@ describe('cacheResult', () => {
   });
 
   it('keeps the result in memory when the disk is full', async () => {
-    const { device } = await setUp();
+    const { device } = await createFixture();
     const result = buildResult();
     device.failingKeys = /./;
 

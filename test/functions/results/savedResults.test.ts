@@ -3,7 +3,7 @@ import { buildPortfolio, buildResult, buildSucceededRun, TEST_TIMESTAMP } from '
 import { seedRun, seedSavedResults } from '@/test/seed';
 import { createTestServer } from '../harness';
 
-async function setUp() {
+async function createFixture() {
   const server = createTestServer();
   const [user, otherUser] = await Promise.all([server.seedUser(), server.seedUser()]);
   const result = buildResult();
@@ -15,18 +15,18 @@ async function setUp() {
     otherUser,
     result,
     runId,
-    save: (name = 'My spike') => server.call(user.id, 'saveResult', { runId, name }),
-    pull: (sinceRevision = 0) => server.call(user.id, 'pullSavedResults', { sinceRevision }),
+    saveResult: (name = 'My spike') => server.call(user.id, 'saveResult', { runId, name }),
+    pullChanges: (sinceRevision = 0) => server.call(user.id, 'pullSavedResults', { sinceRevision }),
   };
 }
 
 describe('saveResult', () => {
   it('stores the trimmed name with the summary of the result', async () => {
-    const { save, pull, runId } = await setUp();
+    const { saveResult, pullChanges, runId } = await createFixture();
 
-    await save('  My spike ');
+    await saveResult('  My spike ');
 
-    expect((await pull()).changes).toEqual([
+    expect((await pullChanges()).changes).toEqual([
       {
         runId,
         revision: 2,
@@ -44,25 +44,25 @@ describe('saveResult', () => {
   });
 
   it('keeps one entry and its savedAt when it is repeated', async () => {
-    const { server, save, pull } = await setUp();
-    await save('First');
+    const { server, saveResult, pullChanges } = await createFixture();
+    await saveResult('First');
     server.advanceTime(1000);
 
-    await save('Second');
+    await saveResult('Second');
 
-    expect((await pull()).changes).toMatchObject([
+    expect((await pullChanges()).changes).toMatchObject([
       { savedResult: { name: 'Second', savedAt: TEST_TIMESTAMP } },
     ]);
   });
 
   it.each(['', '   ', 'x'.repeat(41)])('refuses the name "%s"', async (name) => {
-    const { save } = await setUp();
+    const { saveResult } = await createFixture();
 
-    await expect(save(name)).rejects.toMatchObject({ code: 'invalid_input' });
+    await expect(saveResult(name)).rejects.toMatchObject({ code: 'invalid_input' });
   });
 
   it('refuses a run that failed', async () => {
-    const { server, user } = await setUp();
+    const { server, user } = await createFixture();
     const run = await seedRun(server.firestore, user.id, {
       ...buildSucceededRun(),
       status: 'failed',
@@ -78,17 +78,17 @@ describe('saveResult', () => {
 
 describe('renameSavedResult', () => {
   it('changes the name', async () => {
-    const { server, user, runId, save, pull } = await setUp();
-    await save();
+    const { server, user, runId, saveResult, pullChanges } = await createFixture();
+    await saveResult();
 
     await server.call(user.id, 'renameSavedResult', { runId, name: 'Renamed' });
 
-    expect((await pull()).changes).toMatchObject([{ savedResult: { name: 'Renamed' } }]);
+    expect((await pullChanges()).changes).toMatchObject([{ savedResult: { name: 'Renamed' } }]);
   });
 
   it('does not restore a deleted entry', async () => {
-    const { server, user, runId, save } = await setUp();
-    await save();
+    const { server, user, runId, saveResult } = await createFixture();
+    await saveResult();
     await server.call(user.id, 'deleteSavedResult', { runId });
 
     await expect(
@@ -99,17 +99,17 @@ describe('renameSavedResult', () => {
 
 describe('deleteSavedResult', () => {
   it('leaves a tombstone', async () => {
-    const { server, user, runId, save, pull } = await setUp();
-    await save();
+    const { server, user, runId, saveResult, pullChanges } = await createFixture();
+    await saveResult();
 
     await server.call(user.id, 'deleteSavedResult', { runId });
 
-    expect((await pull(2)).changes).toEqual([{ runId, revision: 3, savedResult: null }]);
+    expect((await pullChanges(2)).changes).toEqual([{ runId, revision: 3, savedResult: null }]);
   });
 
   it('succeeds when it is repeated', async () => {
-    const { server, user, runId, save } = await setUp();
-    await save();
+    const { server, user, runId, saveResult } = await createFixture();
+    await saveResult();
     await server.call(user.id, 'deleteSavedResult', { runId });
 
     const { change } = await server.call(user.id, 'deleteSavedResult', { runId });
@@ -120,8 +120,8 @@ describe('deleteSavedResult', () => {
 
 describe.each(['saveResult', 'renameSavedResult', 'deleteSavedResult'] as const)('%s', (name) => {
   it('advances both revisions of the user', async () => {
-    const { server, user, runId, save } = await setUp();
-    await save();
+    const { server, user, runId, saveResult } = await createFixture();
+    await saveResult();
 
     const output = await server.call(user.id, name, { runId, name: 'Changed' });
 
@@ -131,40 +131,40 @@ describe.each(['saveResult', 'renameSavedResult', 'deleteSavedResult'] as const)
   });
 
   it('refuses another user’s run', async () => {
-    const { server, otherUser, runId, save, pull } = await setUp();
-    await save();
+    const { server, otherUser, runId, saveResult, pullChanges } = await createFixture();
+    await saveResult();
 
     await expect(server.call(otherUser.id, name, { runId, name: 'Mine' })).rejects.toMatchObject({
       code: 'not_found',
     });
-    expect((await pull()).changes).toMatchObject([{ savedResult: { name: 'My spike' } }]);
+    expect((await pullChanges()).changes).toMatchObject([{ savedResult: { name: 'My spike' } }]);
   });
 });
 
 describe('pullSavedResults', () => {
   it('returns nothing after the latest revision', async () => {
-    const { save, pull } = await setUp();
-    const { change } = await save();
+    const { saveResult, pullChanges } = await createFixture();
+    const { change } = await saveResult();
 
-    expect(await pull(change.revision)).toEqual({ changes: [], hasMore: false });
+    expect(await pullChanges(change.revision)).toEqual({ changes: [], hasMore: false });
   });
 
   it('returns 101 entries in two pages', async () => {
-    const { server, user, pull } = await setUp();
+    const { server, user, pullChanges } = await createFixture();
     const portfolio = buildPortfolio();
     const results = Array.from({ length: 101 }, () => buildResult({ portfolio }));
     await seedSavedResults(server.firestore, user.id, results);
 
-    const firstPage = await pull();
-    const secondPage = await pull(firstPage.changes.at(-1)?.revision);
+    const firstPage = await pullChanges();
+    const secondPage = await pullChanges(firstPage.changes.at(-1)?.revision);
 
     expect([firstPage.changes.length, firstPage.hasMore]).toEqual([100, true]);
     expect([secondPage.changes.length, secondPage.hasMore]).toEqual([1, false]);
   });
 
   it('returns nothing of another user', async () => {
-    const { server, otherUser, save } = await setUp();
-    await save();
+    const { server, otherUser, saveResult } = await createFixture();
+    await saveResult();
 
     const { changes } = await server.call(otherUser.id, 'pullSavedResults', { sinceRevision: 0 });
 
@@ -174,7 +174,7 @@ describe('pullSavedResults', () => {
 
 describe('getResults', () => {
   it('returns whole results', async () => {
-    const { server, user, runId, result } = await setUp();
+    const { server, user, runId, result } = await createFixture();
 
     expect(await server.call(user.id, 'getResults', { runIds: [runId] })).toEqual({
       results: [result],
@@ -182,7 +182,7 @@ describe('getResults', () => {
   });
 
   it('refuses another user’s run', async () => {
-    const { server, otherUser, runId } = await setUp();
+    const { server, otherUser, runId } = await createFixture();
 
     await expect(
       server.call(otherUser.id, 'getResults', { runIds: [runId] }),
@@ -192,7 +192,7 @@ describe('getResults', () => {
   });
 
   it('refuses more than 10 ids', async () => {
-    const { server, user } = await setUp();
+    const { server, user } = await createFixture();
     const runIds = Array.from({ length: 11 }, () => randomUUID());
 
     await expect(server.call(user.id, 'getResults', { runIds })).rejects.toMatchObject({

@@ -19,7 +19,7 @@ describe('charging', () => {
     ['a free user after 3', { analysesUsed: 3 }],
     ['a pro user after 100', { plan: 'pro', analysesUsed: 100 }],
     [
-      'a lapsed pro user after 3',
+      'an expired pro user after 3',
       { plan: 'pro', planExpiresAt: '2027-01-01T00:00:00.000Z', analysesUsed: 3 },
     ],
   ] as const)('refuses %s analyses without calling the model', async (_name, user) => {
@@ -103,8 +103,8 @@ describe('a repeated runId', () => {
   });
 });
 
-describe('a run whose function died', () => {
-  async function createDeadRunFixture() {
+describe('a run whose function crashed', () => {
+  async function createCrashedRunFixture() {
     const fixture = await createRunFixture({ user: { analysesUsed: 2 } });
     await seedRun(fixture.server.firestore, fixture.user.id, {
       ...buildSucceededRun(),
@@ -117,21 +117,21 @@ describe('a run whose function died', () => {
   }
 
   it('holds its reservation until its deadline', async () => {
-    const { server, startNewRun } = await createDeadRunFixture();
+    const { server, startNewRun } = await createCrashedRunFixture();
     server.advanceTime(RUN_TIMEOUT_MS - 1);
 
     await expect(startNewRun()).rejects.toMatchObject({ code: 'run_in_progress' });
   });
 
   it('releases its reservation at its deadline', async () => {
-    const { server, startNewRun } = await createDeadRunFixture();
+    const { server, startNewRun } = await createCrashedRunFixture();
     server.advanceTime(RUN_TIMEOUT_MS);
 
     expect((await startNewRun())?.status).toBe('succeeded');
   });
 
   it.each(['getRun', 'startRun', 'cancelRun'] as const)('is a timeout to %s', async (action) => {
-    const fixture = await createDeadRunFixture();
+    const fixture = await createCrashedRunFixture();
     fixture.server.advanceTime(RUN_TIMEOUT_MS);
 
     expect(await fixture[action]()).toMatchObject({ status: 'failed', errorCode: 'timeout' });

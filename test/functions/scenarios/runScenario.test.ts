@@ -37,12 +37,19 @@ describe('a succeeded run', () => {
     });
   });
 
-  it('records the model, the prompt version and only the rates that it used', async () => {
+  it('records the model and the prompt version', async () => {
     const { startRun } = await createRunFixture();
 
     const result = (await startRun())?.result;
 
     expect(result).toMatchObject({ modelId: 'test-model', promptVersion: expect.any(String) });
+  });
+
+  it('records only the rates that it used', async () => {
+    const { startRun } = await createRunFixture();
+
+    const result = (await startRun())?.result;
+
     expect(result?.fxSnapshot?.rates).toEqual({ USD: '1', AUD: '1.5' });
   });
 

@@ -5,7 +5,7 @@ import { buildPortfolio, buildResult, buildSucceededRun, TEST_TIMESTAMP } from '
 import { seedPortfolio, seedRun } from '@/test/seed';
 import { createTestServer } from '../harness';
 
-async function setUp() {
+async function createFixture() {
   const server = createTestServer();
   const [user, otherUser] = await Promise.all([server.seedUser(), server.seedUser()]);
   const portfolio = await seedPortfolio(server.firestore, user.id, buildPortfolio());
@@ -20,38 +20,39 @@ async function setUp() {
     otherUser,
     portfolio,
     runId: run.id,
-    share: async (runId = run.id) => (await server.call(user.id, 'createShare', { runId })).link,
-    revoke: (token: string) => server.call(user.id, 'revokeShare', { token }),
-    list: () => server.call(user.id, 'listShares', { after: null }),
+    createLink: async (runId = run.id) =>
+      (await server.call(user.id, 'createShare', { runId })).link,
+    revokeLink: (token: string) => server.call(user.id, 'revokeShare', { token }),
+    listLinks: () => server.call(user.id, 'listShares', { after: null }),
     getShared: (token: string) => server.call(null, 'getShared', { token }),
   };
 }
 
 describe('createShare', () => {
   it('creates a token of 22 URL-safe characters', async () => {
-    const { share } = await setUp();
+    const { createLink } = await createFixture();
 
-    expect((await share()).token).toMatch(/^[A-Za-z0-9]{22}$/);
+    expect((await createLink()).token).toMatch(/^[A-Za-z0-9]{22}$/);
   });
 
   it('returns one link to concurrent calls', async () => {
-    const { share } = await setUp();
+    const { createLink } = await createFixture();
 
-    const [firstLink, secondLink] = await Promise.all([share(), share()]);
+    const [firstLink, secondLink] = await Promise.all([createLink(), createLink()]);
 
     expect(secondLink).toEqual(firstLink);
   });
 
   it('creates a new link after a revocation', async () => {
-    const { share, revoke } = await setUp();
-    const { token } = await share();
-    await revoke(token);
+    const { createLink, revokeLink } = await createFixture();
+    const { token } = await createLink();
+    await revokeLink(token);
 
-    expect((await share()).token).not.toBe(token);
+    expect((await createLink()).token).not.toBe(token);
   });
 
   it('refuses another user’s run', async () => {
-    const { server, otherUser, runId } = await setUp();
+    const { server, otherUser, runId } = await createFixture();
 
     await expect(server.call(otherUser.id, 'createShare', { runId })).rejects.toMatchObject({
       code: 'not_found',
@@ -61,55 +62,55 @@ describe('createShare', () => {
 
 describe('revokeShare', () => {
   it('makes getShared reject with share_revoked', async () => {
-    const { share, revoke, getShared } = await setUp();
-    const { token } = await share();
+    const { createLink, revokeLink, getShared } = await createFixture();
+    const { token } = await createLink();
 
-    await revoke(token);
+    await revokeLink(token);
 
     await expect(getShared(token)).rejects.toMatchObject({ code: 'share_revoked' });
   });
 
   it('succeeds when it is repeated', async () => {
-    const { share, revoke } = await setUp();
-    const { token } = await share();
-    await revoke(token);
+    const { createLink, revokeLink } = await createFixture();
+    const { token } = await createLink();
+    await revokeLink(token);
 
-    await expect(revoke(token)).resolves.toEqual({});
+    await expect(revokeLink(token)).resolves.toEqual({});
   });
 
   it('refuses another user’s link', async () => {
-    const { server, otherUser, share, list } = await setUp();
-    const { token } = await share();
+    const { server, otherUser, createLink, listLinks } = await createFixture();
+    const { token } = await createLink();
 
     await expect(server.call(otherUser.id, 'revokeShare', { token })).rejects.toMatchObject({
       code: 'not_found',
     });
-    expect((await list()).links).toMatchObject([{ token }]);
+    expect((await listLinks()).links).toMatchObject([{ token }]);
   });
 });
 
 describe('listShares', () => {
   it('omits a revoked link', async () => {
-    const { share, revoke, list } = await setUp();
-    await revoke((await share()).token);
+    const { createLink, revokeLink, listLinks } = await createFixture();
+    await revokeLink((await createLink()).token);
 
-    expect(await list()).toEqual({ links: [], hasMore: false });
+    expect(await listLinks()).toEqual({ links: [], hasMore: false });
   });
 
   it('omits another user’s link', async () => {
-    const { server, otherUser, share } = await setUp();
-    await share();
+    const { server, otherUser, createLink } = await createFixture();
+    await createLink();
 
     expect((await server.call(otherUser.id, 'listShares', { after: null })).links).toEqual([]);
   });
 
   it('returns each of 51 links of the same instant once, in two pages', async () => {
-    const { server, user, share, list } = await setUp();
+    const { server, user, createLink, listLinks } = await createFixture();
     for (let index = 0; index < 51; index += 1) {
-      await share((await seedRun(server.firestore, user.id, buildSucceededRun())).id);
+      await createLink((await seedRun(server.firestore, user.id, buildSucceededRun())).id);
     }
 
-    const firstPage = await list();
+    const firstPage = await listLinks();
     const after = firstPage.links.at(-1) ?? null;
     const secondPage = await server.call(user.id, 'listShares', { after });
 
@@ -123,16 +124,16 @@ describe('getShared', () => {
   it.each(['A'.repeat(22), '', 'short', 'a/b', '__name__', 'A'.repeat(2000)])(
     'rejects unknown token %# with not_found',
     async (token) => {
-      const { getShared } = await setUp();
+      const { getShared } = await createFixture();
 
       await expect(getShared(token)).rejects.toMatchObject({ code: 'not_found' });
     },
   );
 
   it('works after the saved result is deleted', async () => {
-    const { server, user, runId, share, getShared } = await setUp();
+    const { server, user, runId, createLink, getShared } = await createFixture();
     await server.call(user.id, 'saveResult', { runId, name: 'My spike' });
-    const { token } = await share();
+    const { token } = await createLink();
 
     await server.call(user.id, 'deleteSavedResult', { runId });
 
@@ -141,9 +142,9 @@ describe('getShared', () => {
 });
 
 it('keeps the saved result and its link when the portfolio is deleted', async () => {
-  const { server, user, portfolio, runId, share, getShared } = await setUp();
+  const { server, user, portfolio, runId, createLink, getShared } = await createFixture();
   await server.call(user.id, 'saveResult', { runId, name: 'My spike' });
-  const { token } = await share();
+  const { token } = await createLink();
   const edit = { kind: 'deletePortfolio', portfolioId: portfolio.id } as const;
   server.advanceTime(1000);
   const updatedAt = server.dependencies.getCurrentTime().toISOString();
@@ -164,8 +165,8 @@ it('keeps the saved result and its link when the portfolio is deleted', async ()
 
 describe('revokeUserLinks', () => {
   it('leaves a revoked record that identifies no one', async () => {
-    const { server, user, share } = await setUp();
-    const { token } = await share();
+    const { server, user, createLink } = await createFixture();
+    const { token } = await createLink();
 
     await revokeUserLinks(server.firestore, user.id);
 
@@ -174,11 +175,11 @@ describe('revokeUserLinks', () => {
   });
 
   it('keeps another user’s link', async () => {
-    const { server, otherUser, share, list } = await setUp();
-    await share();
+    const { server, otherUser, createLink, listLinks } = await createFixture();
+    await createLink();
 
     await revokeUserLinks(server.firestore, otherUser.id);
 
-    expect((await list()).links).toHaveLength(1);
+    expect((await listLinks()).links).toHaveLength(1);
   });
 });
