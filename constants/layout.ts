@@ -10,3 +10,8 @@ export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
 /** A list's `windowSize`: two screens of rows stay mounted on each side of the visible one. */
 export const LIST_WINDOW_SIZE = 5;
+/** One screen on each side, for lists whose rows have gestures, inputs or several buttons. */
+export const HEAVY_LIST_WINDOW_SIZE = 3;
+
+/** The width around the content of a full-width card: both gutters and the card's padding. */
+export const CARD_RESERVED_WIDTH = 2 * (SCREEN_GUTTER + spacing.lg);

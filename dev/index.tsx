@@ -6,6 +6,7 @@ import { DevControls } from './controls/DevControls';
 import { restoreModes } from './controls/modeStore';
 import { createDevServices } from './createDevServices';
 import { signInFromUrl } from './signInFromUrl';
+import './preview.css';
 
 const services = createDevServices();
 const setupPromise = Promise.all([restoreModes(), signInFromUrl(services.session)]);

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import { LIST_WINDOW_SIZE, SCREEN_GUTTER, spacing } from '@/constants/layout';
+import { HEAVY_LIST_WINDOW_SIZE, SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { Comparison } from '@/domain/result/comparison';
 import { AppText } from '../ui/AppText';
@@ -61,7 +61,7 @@ export function ComparisonTable({
         </TableRow>
         <FlatList
           data={rows}
-          windowSize={LIST_WINDOW_SIZE}
+          windowSize={HEAVY_LIST_WINDOW_SIZE}
           indicatorStyle="white"
           renderItem={({ item }) => (
             <HoldingRow {...rowProps} row={item} columns={columns} onOpenCell={onOpenCell} />

@@ -5,6 +5,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { formatHoldingFigures } from '@/domain/portfolio/holdingFigures';
 import { buildHoldings } from '@/test/builders';
+import { scrollList } from '@/test/support/listLayout';
 import { HoldingList } from './HoldingList';
 
 // Jest has no layout engine, so this file supplies every measurement.
@@ -39,7 +40,8 @@ function layOutList() {
   fireEvent(list, 'viewableItemsChanged', { viewableItems });
 }
 
-function renderList() {
+function renderHoldings(listedHoldings) {
+  const portfolio = { holdings: listedHoldings, baseCurrency: 'AUD' };
   const callbacks = {
     onEdit: jest.fn(),
     onMove: jest.fn(() => new Promise(() => {})),
@@ -49,15 +51,28 @@ function renderList() {
     <GestureHandlerRootView>
       <HoldingList
         {...callbacks}
-        figures={formatHoldingFigures({ holdings, baseCurrency: 'AUD' }, null, 'en-AU')}
+        figures={formatHoldingFigures(portfolio, null, 'en-AU')}
         pendingHoldingIds={new Set()}
         header={<View />}
         footer={<View />}
       />
     </GestureHandlerRootView>,
   );
+  return callbacks;
+}
+
+function renderList() {
+  const callbacks = renderHoldings(holdings);
   layOutList();
   return callbacks;
+}
+
+function queryRow(ticker) {
+  return screen.queryByRole('button', { name: new RegExp(`^${ticker}\\b`) });
+}
+
+function pressHandle(ticker) {
+  fireEvent(screen.getByLabelText(`Drag ${ticker}`, { hidden: true }), 'longPress');
 }
 
 /** Pans the outermost gesture in `element`. The libraries give their gestures no test id. */
@@ -83,7 +98,7 @@ function swipeRow(index, translationX) {
 }
 
 function dragRow(ticker, rowCount) {
-  fireEvent(screen.getByLabelText(`Drag ${ticker}`, { hidden: true }), 'longPress');
+  pressHandle(ticker);
   return firePan(screen.UNSAFE_root, { translationY: rowCount * ROW_LAYOUT.height - 1 });
 }
 
@@ -94,6 +109,14 @@ describe('swipe', () => {
     await swipeRow(1, -200);
 
     expect(onDelete.mock.calls).toEqual([[holdings[1].id]]);
+  });
+
+  it('mounts the Delete label for the swiped row only', async () => {
+    renderList();
+
+    await swipeRow(1, -60);
+
+    expect(screen.getAllByText('Delete', { hidden: true })).toHaveLength(1);
   });
 
   it.each([-60, 200])('keeps the row after a swipe of %d points', async (translationX) => {
@@ -131,5 +154,45 @@ describe('drag', () => {
     await dragRow('T2', 0);
 
     expect(onMove).not.toHaveBeenCalled();
+  });
+});
+
+describe('50 holdings', () => {
+  const manyHoldings = buildHoldings(50);
+
+  it('mounts two screens of rows at first', async () => {
+    renderHoldings(manyHoldings);
+
+    await scrollList(0);
+
+    expect(screen.getAllByRole('button')).toHaveLength(20);
+  });
+
+  it('unmounts a row that is far from the viewport', async () => {
+    renderHoldings(manyHoldings);
+    await scrollList(10);
+
+    await scrollList(40);
+
+    expect(queryRow('T15')).toBeNull();
+  });
+
+  it('keeps the dragged row mounted when it is far from the viewport', async () => {
+    renderHoldings(manyHoldings);
+    await scrollList(10);
+    pressHandle('T15');
+
+    await scrollList(40);
+
+    expect(queryRow('T15')).toBeOnTheScreen();
+  });
+
+  it('moves the last mounted row down with its accessibility action', async () => {
+    const { onMove } = renderHoldings(manyHoldings);
+    await scrollList(0);
+
+    fireEvent(queryRow('T20'), 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
+
+    expect(onMove.mock.calls).toEqual([[manyHoldings[19].id, 20]]);
   });
 });

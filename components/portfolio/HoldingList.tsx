@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
 import { screenStyles } from '@/components/ui/screenStyles';
-import { SCREEN_GUTTER, sizes, spacing } from '@/constants/layout';
+import { HEAVY_LIST_WINDOW_SIZE, SCREEN_GUTTER, sizes, spacing } from '@/constants/layout';
 import type { HoldingFigures } from '@/domain/portfolio/holdingFigures';
+import { MAX_HOLDING_COUNT } from '@/domain/portfolio/portfolio';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { HoldingRow, type HoldingRowProps } from './HoldingRow';
 
@@ -12,6 +13,9 @@ const DRAG_ACTIVATION_DISTANCE = 10;
 
 /** Limits the drag gesture to the handles, away from scrolling and the back gesture. */
 const DRAG_HIT_SLOP = { right: 0, width: SCREEN_GUTTER + sizes.touchTarget };
+
+/** Covers every row, so that the dragged row stays mounted however far the list scrolls. */
+const DRAG_WINDOW_SIZE = 2 * MAX_HOLDING_COUNT + 1;
 
 export type HoldingListProps = Pick<HoldingRowProps, 'onEdit' | 'onDelete'> & {
   figures: HoldingFigures[];
@@ -33,9 +37,16 @@ export function HoldingList({
 }: HoldingListProps): ReactElement {
   // The list needs the new order at the drop, and a move shows only after it has been stored.
   const [droppedFigures, setDroppedFigures] = useState<HoldingFigures[] | null>(null);
+  const [isDragging, setIsDragging] = useState(false);
   const rows = droppedFigures ?? figures;
 
+  function startDrag(): void {
+    playSelectionHaptic();
+    setIsDragging(true);
+  }
+
   async function dropRow({ data, from, to }: DragEndParams<HoldingFigures>): Promise<void> {
+    setIsDragging(false);
     const droppedRow = data[to];
     if (from === to || !droppedRow) return;
     setDroppedFigures(data);
@@ -45,11 +56,13 @@ export function HoldingList({
 
   return (
     <DraggableFlatList
+      testID="holding-list"
       data={rows}
       keyExtractor={({ holding }) => holding.id}
+      windowSize={isDragging ? DRAG_WINDOW_SIZE : HEAVY_LIST_WINDOW_SIZE}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       dragHitSlop={DRAG_HIT_SLOP}
-      onDragBegin={playSelectionHaptic}
+      onDragBegin={startDrag}
       onPlaceholderIndexChange={playSelectionHaptic}
       onDragEnd={(params) => void dropRow(params)}
       indicatorStyle="white"

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { screenStyles } from '@/components/ui/screenStyles';
-import { spacing } from '@/constants/layout';
+import { HEAVY_LIST_WINDOW_SIZE, spacing } from '@/constants/layout';
 import type { Holding } from '@/domain/portfolio/holding';
 import { formatAge } from '@/domain/textFormat';
 import { PriceRow, type PriceRowProps } from './PriceRow';
@@ -19,16 +19,27 @@ export type PriceListProps = Pick<PriceRowProps, 'isSubmitted' | 'getDraft' | 'o
 export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): ReactElement {
   const listRef = useRef<FlatList<Holding>>(null);
   const inputsRef = useRef<(TextInput | null)[]>([]);
+  const pendingFocusIndexRef = useRef<number | null>(null);
 
   const registerInput = useCallback((index: number, input: TextInput | null): void => {
     inputsRef.current[index] = input;
+    if (input && index === pendingFocusIndexRef.current) {
+      pendingFocusIndexRef.current = null;
+      input.focus();
+    }
   }, []);
 
-  // The list may have unmounted a distant row, so the scroll does not depend on its input.
+  // A row outside the list's window takes the focus when the scroll has mounted it.
   const focusRow = useCallback((index: number): void => {
-    inputsRef.current[index]?.focus();
+    const input = inputsRef.current[index];
+    pendingFocusIndexRef.current = input ? null : index;
+    input?.focus();
     listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }, []);
+
+  function cancelPendingFocus(): void {
+    pendingFocusIndexRef.current = null;
+  }
 
   useImperativeHandle(ref, () => ({ focusRow }), [focusRow]);
 
@@ -37,6 +48,8 @@ export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): 
       ref={listRef}
       data={holdings}
       keyExtractor={({ id }) => id}
+      windowSize={HEAVY_LIST_WINDOW_SIZE}
+      onScrollBeginDrag={cancelPendingFocus}
       renderScrollComponent={(scrollProps) => <FormScrollView {...scrollProps} />}
       // A clipped input cannot take focus on Android.
       removeClippedSubviews={false}
@@ -56,7 +69,7 @@ export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): 
           ageText={formatAge(item.priceUpdatedAt, now)}
           index={index}
           isLast={index === holdings.length - 1}
-          onInputRef={registerInput}
+          onRegisterInput={registerInput}
           onFocusInput={focusRow}
         />
       )}

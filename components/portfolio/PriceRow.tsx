@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GroupedRow } from '@/components/ui/GroupedRow';
@@ -15,6 +15,8 @@ import { useLocale } from '@/hooks/useLocale';
 /** At the default text size. The field wraps beneath the labels when both cannot fit. */
 const MIN_COLUMN_WIDTH = 130;
 
+const NO_DRAFT = { value: null, error: null };
+
 export type PriceRowProps = {
   holding: Holding;
   ageText: string;
@@ -23,7 +25,8 @@ export type PriceRowProps = {
   /** Restores typed text when the list mounts the row again. */
   getDraft: (holdingId: string) => string | undefined;
   onChangeDraft: (holdingId: string, text: string) => void;
-  onInputRef: (index: number, input: TextInput | null) => void;
+  /** Receives the input when the row mounts, and null when it unmounts. */
+  onRegisterInput: (index: number, input: TextInput | null) => void;
   onFocusInput: (index: number) => void;
   isSubmitted: boolean;
 };
@@ -37,21 +40,27 @@ export const PriceRow = memo(function PriceRow({
   isSubmitted,
   getDraft,
   onChangeDraft,
-  onInputRef,
+  onRegisterInput,
   onFocusInput,
 }: PriceRowProps): ReactElement {
   const locale = useLocale();
   const columnStyle = { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
   const { id, ticker, exchange, currency, unitPrice } = holding;
+  const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState(() => getDraft(id));
   const [hasBlurred, setHasBlurred] = useState(false);
-  const text = draft ?? formatPriceInput(holding, locale);
-  const { value, error } = parseUnitPrice(text, currency, locale);
+  const { value, error } = draft === undefined ? NO_DRAFT : parseUnitPrice(draft, currency, locale);
   const isChanged = value !== null && !Decimal(value).eq(unitPrice);
 
-  function changeText(newText: string): void {
-    setDraft(newText);
-    onChangeDraft(id, newText);
+  // A ref callback would be too early: TextInput ignores `focus()` until its own effects have run.
+  useEffect(() => {
+    onRegisterInput(index, inputRef.current);
+    return () => onRegisterInput(index, null);
+  }, [index, onRegisterInput]);
+
+  function changeText(text: string): void {
+    setDraft(text);
+    onChangeDraft(id, text);
   }
 
   return (
@@ -71,10 +80,10 @@ export const PriceRow = memo(function PriceRow({
         )}
       </View>
       <TextField
-        ref={(input) => onInputRef(index, input)}
+        ref={inputRef}
         label={`Price of ${ticker} on ${exchange} in ${currency}`}
         isLabelHidden
-        value={text}
+        value={draft ?? formatPriceInput(holding, locale)}
         error={hasBlurred || isSubmitted ? error : null}
         onChangeText={changeText}
         onBlur={() => setHasBlurred(true)}

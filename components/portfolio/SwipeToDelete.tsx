@@ -19,20 +19,15 @@ export type SwipeToDeleteProps = {
   children: (isSwiped: boolean) => ReactNode;
 };
 
-function renderDeleteAction(): ReactElement {
-  return (
-    <View aria-hidden style={styles.action}>
-      <Icon name="trash-2" color={colors.loss} />
-      <AppText variant="bodyStrong" tone="loss">
-        Delete
-      </AppText>
-    </View>
-  );
-}
-
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
+  const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
+
+  function startSwipe(): void {
+    setIsSwiped(true);
+    setHasBeenSwiped(true);
+  }
 
   async function deleteRow(): Promise<void> {
     await onDelete();
@@ -41,13 +36,29 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
     setIsSwiped(false);
   }
 
+  // The content mounts at the first swipe. The view cannot, because the swipe measures it at once.
+  function renderDeleteAction(): ReactElement {
+    return (
+      <View aria-hidden style={styles.action}>
+        {hasBeenSwiped && (
+          <>
+            <Icon name="trash-2" color={colors.loss} />
+            <AppText variant="bodyStrong" tone="loss">
+              Delete
+            </AppText>
+          </>
+        )}
+      </View>
+    );
+  }
+
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       hitSlop={SWIPE_HIT_SLOP}
       rightThreshold={DELETE_DISTANCE}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={startSwipe}
       onSwipeableWillClose={() => setIsSwiped(false)}
       onSwipeableOpen={() => void deleteRow()}
     >
