@@ -7,7 +7,7 @@ import { calculateAllocation } from '@/domain/portfolio/allocation';
 import type { FxRates } from '@/domain/fx';
 import { formatMoney } from '@/domain/money';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { calculateValuation } from '@/domain/portfolio/valuation';
+import { calculateTotal } from '@/domain/portfolio/valuation';
 import { useLocale } from '@/hooks/useLocale';
 import { AllocationBar } from './AllocationBar';
 import { AllocationLegend } from './AllocationLegend';
@@ -28,27 +28,27 @@ export function PortfolioTotal({
   size,
 }: PortfolioTotalProps): ReactElement {
   const locale = useLocale();
-  const valuation = calculateValuation(portfolio, fxRates);
+  const total = calculateTotal(portfolio, fxRates);
 
-  if (valuation.status === 'missing_rate') {
+  if (total.status === 'missing_rate') {
     return (
       <View>
         <HeroFigure size="card" tone="secondary" text="No total yet" />
         <AppText tone="secondary">
           {isFxLoading
             ? 'Loading exchange rates…'
-            : `Can’t convert ${valuation.missingCurrencies.join(', ')} to ${portfolio.baseCurrency} without a rate.`}
+            : `Can’t convert ${total.missingCurrencies.join(', ')} to ${portfolio.baseCurrency} without a rate.`}
         </AppText>
       </View>
     );
   }
 
-  const allocation = calculateAllocation(valuation.holdings);
+  const allocation = calculateAllocation(total.holdings, total.totalValue);
   return (
     <View style={styles.total}>
       <HeroFigure
         size={size}
-        text={formatMoney(valuation.totalValue, portfolio.baseCurrency, locale)}
+        text={formatMoney(total.totalValue, portfolio.baseCurrency, locale)}
       />
       <AllocationBar allocation={allocation} />
       {size === 'hero' && <AllocationLegend allocation={allocation} />}

@@ -1,17 +1,17 @@
 import { calculateAllocation } from './allocation';
 
-function buildValuedHolding(assetType, weightPct) {
-  return { holding: { assetType }, value: weightPct, weightPct };
+function buildHoldingValue(assetType, value) {
+  return { holding: { assetType }, value };
 }
 
-it('sums the weights of each type that is held, in a fixed order', () => {
+it('weighs each type that is held, in a fixed order', () => {
   const holdings = [
-    buildValuedHolding('crypto', '10'),
-    buildValuedHolding('stock', '60.5'),
-    buildValuedHolding('stock', '29.5'),
+    buildHoldingValue('crypto', '20'),
+    buildHoldingValue('stock', '121'),
+    buildHoldingValue('stock', '59'),
   ];
 
-  expect(calculateAllocation(holdings)).toEqual([
+  expect(calculateAllocation(holdings, '200')).toEqual([
     { assetType: 'stock', weightPct: '90' },
     { assetType: 'crypto', weightPct: '10' },
   ]);

@@ -1,20 +1,22 @@
 import { sumDecimals, type DecimalString } from '../decimal';
 import { assetTypeSchema, type AssetType, type Holding } from './holding';
-import type { ValuedHolding } from './valuation';
+import { calculateWeightPct, type HoldingValue } from './valuation';
 
 export interface AllocationShare {
   assetType: AssetType;
   weightPct: DecimalString;
 }
 
-/** Sums the weights by asset type, and omits the types that are not held. */
+/** Returns the weight of each asset type, and omits the types that are not held. */
 export function calculateAllocation(
-  valuedHoldings: readonly ValuedHolding<Pick<Holding, 'assetType'>>[],
+  holdingValues: readonly HoldingValue<Pick<Holding, 'assetType'>>[],
+  totalValue: DecimalString,
 ): AllocationShare[] {
   return assetTypeSchema.options.flatMap((assetType) => {
-    const weights = valuedHoldings
+    const values = holdingValues
       .filter(({ holding }) => holding.assetType === assetType)
-      .map(({ weightPct }) => weightPct);
-    return weights.length > 0 ? [{ assetType, weightPct: sumDecimals(weights).toFixed() }] : [];
+      .map(({ value }) => value);
+    if (values.length === 0) return [];
+    return [{ assetType, weightPct: calculateWeightPct(sumDecimals(values), totalValue) }];
   });
 }

@@ -4,15 +4,18 @@ import type { Holding } from './holding';
 
 type Position = Pick<Holding, 'quantity' | 'unitPrice' | 'currency'>;
 
-export interface ValuedHolding<T> {
+export interface HoldingValue<T> {
   holding: T;
   /** In the base currency, unrounded. */
   value: DecimalString;
+}
+
+export interface ValuedHolding<T> extends HoldingValue<T> {
   weightPct: DecimalString;
 }
 
-export type Valuation<T> =
-  | { status: 'valued'; totalValue: DecimalString; holdings: ValuedHolding<T>[] }
+type Total<Entry> =
+  | { status: 'valued'; totalValue: DecimalString; holdings: Entry[] }
   | { status: 'missing_rate'; missingCurrencies: string[] };
 
 /** Returns quantity × unit price, in the holding's own currency. */
@@ -29,30 +32,43 @@ export function calculateBaseValue(
   return convertAmount(calculateNativeValue(position), position.currency, baseCurrency, fxRates);
 }
 
-/** Values every holding. One missing rate leaves the portfolio without a total or weights. */
-export function calculateValuation<T extends Position>(
+/** Values every holding. One missing rate leaves the portfolio without a total. */
+export function calculateTotal<T extends Position>(
   portfolio: { holdings: readonly T[]; baseCurrency: string },
   fxRates: FxRates | null,
-): Valuation<T> {
-  const values: { holding: T; value: DecimalString }[] = [];
+): Total<HoldingValue<T>> {
+  const holdings: HoldingValue<T>[] = [];
   const missingCurrencies = new Set<string>();
   for (const holding of portfolio.holdings) {
     const value = calculateBaseValue(holding, portfolio.baseCurrency, fxRates);
     if (value === null) missingCurrencies.add(holding.currency);
-    else values.push({ holding, value });
+    else holdings.push({ holding, value });
   }
   if (missingCurrencies.size > 0) {
     return { status: 'missing_rate', missingCurrencies: [...missingCurrencies] };
   }
+  const totalValue = sumDecimals(holdings.map(({ value }) => value)).toFixed();
+  return { status: 'valued', totalValue, holdings };
+}
 
-  const totalValue = sumDecimals(values.map(({ value }) => value));
-  return {
-    status: 'valued',
-    totalValue: totalValue.toFixed(),
-    holdings: values.map(({ holding, value }) => ({
-      holding,
-      value,
-      weightPct: Decimal(value).times(100).div(totalValue).toFixed(),
-    })),
-  };
+export function calculateWeightPct(
+  value: Decimal | DecimalString,
+  totalValue: Decimal | DecimalString,
+): DecimalString {
+  return Decimal(value).times(100).div(totalValue).toFixed();
+}
+
+/** Adds each holding's weight to `calculateTotal`, at the cost of a long division for each. */
+export function calculateValuation<T extends Position>(
+  portfolio: { holdings: readonly T[]; baseCurrency: string },
+  fxRates: FxRates | null,
+): Total<ValuedHolding<T>> {
+  const total = calculateTotal(portfolio, fxRates);
+  if (total.status === 'missing_rate') return total;
+  const holdings = total.holdings.map(({ holding, value }) => ({
+    holding,
+    value,
+    weightPct: calculateWeightPct(value, total.totalValue),
+  }));
+  return { ...total, holdings };
 }

@@ -23,6 +23,9 @@ import { usePortfolios } from '@/hooks/usePortfolios';
 
 const SUBTITLE = 'Prices as you entered them';
 
+/** Fills the tallest phone. */
+const INITIAL_CARD_COUNT = 5;
+
 const cardNavigation = {
   onOpen: (portfolioId: string) => router.navigate(`/portfolio/${portfolioId}`),
   onOpenResult: (runId: string) => router.navigate(`/result/${runId}`),
@@ -86,6 +89,7 @@ export default function PortfoliosScreen(): ReactElement {
       <FlatList
         data={portfolios}
         keyExtractor={({ id }) => id}
+        initialNumToRender={INITIAL_CARD_COUNT}
         windowSize={LIST_WINDOW_SIZE}
         indicatorStyle="white"
         contentContainerStyle={[screenStyles.content, styles.content]}
