@@ -19,7 +19,7 @@ interface ImportPreviewState {
   answerQuestion: (key: string, answer: Partial<Market>) => void;
 }
 
-/** Holds the user's answers, corrections and ticks, and derives the preview from them. */
+/** Holds the user's answers, corrections and selection, and derives the preview from them. */
 export function useImportPreview({
   parsedImport,
   portfolio,
