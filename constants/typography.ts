@@ -20,3 +20,6 @@ export const figureTypography = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+
+/** For a title or banner that stays on screen, so that the content keeps most of the height. */
+export const MAX_PINNED_FONT_SCALE = 1.4;

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { stackScreenOptions } from '@/constants/navigation';
 import { useRunNotifications } from '@/hooks/scenario/useRunNotifications';
 import { useSession } from '@/hooks/useSession';
@@ -11,6 +12,8 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout(): ReactElement | null {
   const stores = useUserStoresLifecycle(useSession().userId);
   useRunNotifications(stores?.runs);
+  // iOS applies Reduce Motion to its default transition only.
+  const isMotionReduced = useReducedMotion();
   if (!stores) return null;
   return (
     <UserStoresContext value={stores}>
@@ -18,7 +21,10 @@ export default function SignedInLayout(): ReactElement | null {
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
         <Stack.Screen
           name="paywall"
-          options={{ headerShown: false, animation: 'slide_from_bottom' }}
+          options={{
+            headerShown: false,
+            animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          }}
         />
         <Stack.Screen name="result/[runId]/index" options={{ title: 'Result' }} />
         <Stack.Screen name="result/[runId]/history" options={{ title: 'Past episodes' }} />

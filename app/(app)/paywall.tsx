@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { BenefitList } from '@/components/paywall/BenefitList';
 import { PaywallFrame } from '@/components/paywall/PaywallFrame';
@@ -13,17 +13,18 @@ import { describePaywallReason } from '@/domain/account/paywallText';
 import { useCheckout } from '@/hooks/paywall/useCheckout';
 import { useStorePlans } from '@/hooks/paywall/useStorePlans';
 import { useAccount } from '@/hooks/useAccount';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePublicPages } from '@/hooks/usePublicPages';
 import { useSubscriptionActions } from '@/hooks/useSubscriptionActions';
 
 export default function PaywallScreen(): ReactElement {
   const { reason } = useLocalSearchParams<{ reason?: string }>();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const isPro = useAccount()?.plan === 'pro';
   const isOnline = useIsOnline();
   const plans = useStorePlans();
-  const { activity, notice, unverifiedReceipt, submitRequest } = useCheckout(closePaywall);
+  const { activity, notice, unverifiedReceipt, submitRequest } = useCheckout(goBack);
   const { openSubscriptionSettings } = useSubscriptionActions();
   const { openTerms, openPrivacy } = usePublicPages();
   const [selectedPlanId, setSelectedPlanId] = useState<string | null>(null);
@@ -31,11 +32,6 @@ export default function PaywallScreen(): ReactElement {
   const availablePlans = plans.status === 'ready' ? plans.value : [];
   const selectedPlan =
     availablePlans.find(({ id }) => id === selectedPlanId) ?? availablePlans.at(0);
-
-  function closePaywall(): void {
-    // A purchase can complete after the user has left this screen.
-    if (navigation.isFocused()) router.back();
-  }
 
   function getMainAction(): ButtonProps {
     if (unverifiedReceipt) {
@@ -60,12 +56,12 @@ export default function PaywallScreen(): ReactElement {
     };
   }
 
-  if (isPro) return <ProStatus onManage={openSubscriptionSettings} onClose={closePaywall} />;
+  if (isPro) return <ProStatus onManage={openSubscriptionSettings} onClose={goBack} />;
   return (
     <PaywallFrame
       title="Squall Pro"
       subtitle={describePaywallReason(reason)}
-      onClose={closePaywall}
+      onClose={goBack}
       footer={
         <>
           {notice && <Banner {...notice} />}

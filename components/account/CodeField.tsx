@@ -25,7 +25,7 @@ export function CodeField({ code, error, onChangeText, onSubmit }: CodeFieldProp
   const focusedIndex = isFocused ? Math.min(code.length, CODE_LENGTH - 1) : null;
 
   return (
-    <FieldFrame label={LABEL} error={error}>
+    <FieldFrame label={LABEL} isKeptInView={isFocused} error={error}>
       <View>
         <View aria-hidden style={styles.cells}>
           {CELL_INDEXES.map((index) => (

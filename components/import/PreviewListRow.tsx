@@ -1,18 +1,22 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { Icon } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { SelectionIndicator } from '@/components/ui/SelectionIndicator';
 import { colors } from '@/constants/colors';
-import { iconSizes, spacing } from '@/constants/layout';
+import { CARD_RESERVED_WIDTH, iconSizes, spacing } from '@/constants/layout';
 import { describeListing } from '@/domain/portfolio/holdingText';
 import type { PreviewRow } from '@/domain/import/preview';
 import { describeDraft, describePrevious } from '@/domain/import/previewText';
 import { formatMoney } from '@/domain/money';
 import { useLocale } from '@/hooks/useLocale';
 import { playSelectionHaptic } from '@/lib/haptics';
+
+/** Allows for the checkbox and the chevron. */
+const RESERVED_WIDTH = CARD_RESERVED_WIDTH + iconSizes.lg + iconSizes.sm + spacing.lg;
 
 export type PreviewListRowProps = {
   row: PreviewRow;
@@ -66,9 +70,14 @@ export const PreviewListRow = memo(function PreviewListRow({
             <AppText variant="rowTitle" tone={tone}>
               {draft.ticker}
             </AppText>
-            <AppText variant="rowTitle" tone={tone}>
-              {valueText}
-            </AppText>
+            {valueText && (
+              <AmountText
+                text={valueText}
+                reservedWidth={RESERVED_WIDTH}
+                variant="rowTitle"
+                tone={tone}
+              />
+            )}
           </View>
           <View style={styles.line}>
             <AppText variant="caption" tone="secondary">

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { HoldingFields } from '@/components/portfolio/HoldingFields';
+import { useRef, useState, type ReactElement } from 'react';
+import { HoldingFields, type HoldingFieldsHandle } from '@/components/portfolio/HoldingFields';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
@@ -19,6 +19,7 @@ export type RowEditorProps = {
 
 export function RowEditor({ row, currencies, onSave, onClose }: RowEditorProps): ReactElement {
   const locale = useLocale();
+  const fieldsRef = useRef<HoldingFieldsHandle>(null);
   const [editedForm, setEditedForm] = useState<HoldingForm | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
@@ -36,6 +37,7 @@ export function RowEditor({ row, currencies, onSave, onClose }: RowEditorProps):
     if (!row || !result?.draft) {
       setIsSubmitted(true);
       playErrorHaptic();
+      fieldsRef.current?.focusInvalidField(result?.errors ?? {});
       return;
     }
     if (editedForm) onSave(row.line, result.draft);
@@ -51,6 +53,7 @@ export function RowEditor({ row, currencies, onSave, onClose }: RowEditorProps):
     >
       {form && (
         <HoldingFields
+          ref={fieldsRef}
           form={form}
           errors={(areErrorsVisible && result?.errors) || {}}
           currencies={currencies}

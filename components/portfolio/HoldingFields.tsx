@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
@@ -24,6 +24,11 @@ const TICKER_EXAMPLES = { stock: 'e.g. BHP', etf: 'e.g. VAS', crypto: 'e.g. BTC'
 /** The narrowest field at the default text size. A pair that cannot fit wraps. */
 const MIN_FIELD_WIDTH = 130;
 
+export type HoldingFieldsHandle = {
+  /** Focuses the first text field that has an entry in `errors`, if there is one. */
+  focusInvalidField: (errors: HoldingFormErrors) => void;
+};
+
 export type HoldingFieldsProps = {
   form: HoldingForm;
   errors: HoldingFormErrors;
@@ -32,6 +37,7 @@ export type HoldingFieldsProps = {
   onChange: (form: HoldingForm) => void;
   /** Called when a text field loses focus, so that the caller can start to show its error. */
   onBlurField?: (field: HoldingFormField) => void;
+  ref?: Ref<HoldingFieldsHandle>;
 };
 
 /** Every field of a holding except its note. */
@@ -41,12 +47,23 @@ export function HoldingFields({
   currencies,
   onChange,
   onBlurField,
+  ref,
 }: HoldingFieldsProps): ReactElement {
+  const tickerRef = useRef<TextInput>(null);
   const otherExchangeRef = useRef<TextInput>(null);
   const quantityRef = useRef<TextInput>(null);
   const unitPriceRef = useRef<TextInput>(null);
   const { fontScale } = useWindowDimensions();
   const pairedFieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
+
+  useImperativeHandle(ref, () => ({
+    focusInvalidField({ ticker, exchange, quantity, unitPrice }): void {
+      if (ticker) tickerRef.current?.focus();
+      else if (exchange) otherExchangeRef.current?.focus();
+      else if (quantity) quantityRef.current?.focus();
+      else if (unitPrice) unitPriceRef.current?.focus();
+    },
+  }));
 
   return (
     <View style={styles.fields}>
@@ -58,6 +75,7 @@ export function HoldingFields({
       />
       <View style={styles.pair}>
         <TextField
+          ref={tickerRef}
           label="Ticker"
           placeholder={TICKER_EXAMPLES[form.assetType]}
           value={form.ticker}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { TickerTile } from '@/components/ui/TickerTile';
-import { spacing } from '@/constants/layout';
+import { CARD_RESERVED_WIDTH, sizes, spacing } from '@/constants/layout';
 import type { HoldingFigures } from '@/domain/portfolio/holdingFigures';
 import { describeListing, describePosition } from '@/domain/portfolio/holdingText';
 import { useLocale } from '@/hooks/useLocale';
@@ -40,9 +41,12 @@ export function HoldingRowContent({
               {describeListing(holding)}
             </AppText>
           </View>
-          <AppText variant="rowTitle" style={styles.shrinkable}>
-            {valueText}
-          </AppText>
+          <AmountText
+            text={valueText}
+            reservedWidth={CARD_RESERVED_WIDTH + sizes.touchTarget}
+            variant="rowTitle"
+            style={styles.shrinkable}
+          />
         </View>
         <View style={styles.line}>
           <AppText variant="caption" tone="secondary" style={styles.position}>

@@ -46,6 +46,7 @@ export const PriceRow = memo(function PriceRow({
   const locale = useLocale();
   const columnStyle = { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
   const { id, ticker, exchange, currency, unitPrice } = holding;
+  const rowRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [draft, setDraft] = useState(() => getDraft(id));
   const [hasBlurred, setHasBlurred] = useState(false);
@@ -64,7 +65,7 @@ export const PriceRow = memo(function PriceRow({
   }
 
   return (
-    <GroupedRow isFirst={index === 0} isLast={isLast} style={styles.row}>
+    <GroupedRow ref={rowRef} isFirst={index === 0} isLast={isLast} style={styles.row}>
       <View style={[styles.labels, columnStyle]}>
         <AppText variant="rowTitle">
           {ticker}
@@ -83,6 +84,7 @@ export const PriceRow = memo(function PriceRow({
         ref={inputRef}
         label={`Price of ${ticker} on ${exchange} in ${currency}`}
         isLabelHidden
+        containerRef={rowRef}
         value={draft ?? formatPriceInput(holding, locale)}
         error={hasBlurred || isSubmitted ? error : null}
         onChangeText={changeText}

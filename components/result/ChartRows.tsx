@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { directionTones } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { CARD_RESERVED_WIDTH, spacing } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { ChartRow } from '@/domain/result/resultChart';
 import { BarPlot } from './BarPlot';
@@ -24,9 +25,13 @@ export function ChartRows({ rows }: ChartRowsProps): ReactElement {
 
   function renderValue({ direction, valueText }: ChartRow): ReactElement {
     return (
-      <AppText variant="bodyStrong" tone={directionTones[direction]} align="right">
-        {valueText}
-      </AppText>
+      <AmountText
+        text={valueText}
+        reservedWidth={CARD_RESERVED_WIDTH}
+        variant="bodyStrong"
+        tone={directionTones[direction]}
+        align="right"
+      />
     );
   }
 

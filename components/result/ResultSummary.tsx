@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { HeroFigure } from '@/components/ui/HeroFigure';
 import { directionTones } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { formatPercent, getDirection } from '@/domain/percent';
 import { describeOutcome, describeUnrecognisedShare } from '@/domain/result/resultText';
 import type { ResultView } from '@/domain/result/resultView';
@@ -37,9 +38,12 @@ export const ResultSummary = memo(function ResultSummary({
           />
           <View style={styles.outcome}>
             {!!amountText && (
-              <AppText variant="rowTitle" tone={tone}>
-                {amountText}
-              </AppText>
+              <AmountText
+                text={amountText}
+                reservedWidth={2 * SCREEN_GUTTER}
+                variant="rowTitle"
+                tone={tone}
+              />
             )}
             <AppText tone="secondary" style={styles.horizon}>
               {horizonText}

@@ -11,6 +11,7 @@ import { Banner } from '../ui/Banner';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { FieldFrame } from '../ui/FieldFrame';
 import { TextField } from '../ui/TextField';
 
 const REASON_LABELS: Readonly<Record<Report['reason'], string>> = {
@@ -59,21 +60,23 @@ export function ReportSheet({ isVisible, onSubmit, onClose }: ReportSheetProps):
       }
     >
       <AppText tone="secondary">Our team will read the result to review it.</AppText>
-      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
-        {reportSchema.shape.reason.options.map((option) => (
-          <Chip
-            key={option}
-            label={REASON_LABELS[option]}
-            isSelected={option === reason}
-            onPress={() => setReason(option)}
-          />
-        ))}
-      </View>
-      {errors.reason && (
-        <AppText role="alert" variant="caption" tone="loss">
-          {errors.reason[0]}
-        </AppText>
-      )}
+      <FieldFrame
+        label="Reason"
+        isLabelHidden
+        error={errors.reason?.[0]}
+        isKeptInView={!!errors.reason}
+      >
+        <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
+          {reportSchema.shape.reason.options.map((option) => (
+            <Chip
+              key={option}
+              label={REASON_LABELS[option]}
+              isSelected={option === reason}
+              onPress={() => setReason(option)}
+            />
+          ))}
+        </View>
+      </FieldFrame>
       <TextField
         label="Details (optional)"
         value={comment}

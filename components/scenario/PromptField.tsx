@@ -1,21 +1,21 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_PROMPT_LENGTH } from '@/domain/scenario/scenario';
 
-const INPUT_MIN_HEIGHT = 118;
-/** Longer text scrolls inside the input, which keeps the caret above the keyboard. */
-const INPUT_MAX_HEIGHT = 160;
+const INPUT_MIN_HEIGHT = 94;
 
 export type PromptFieldProps = {
   prompt: string;
   error: string | null;
   onChange: (prompt: string) => void;
+  ref: Ref<TextInput>;
 };
 
-export function PromptField({ prompt, error, onChange }: PromptFieldProps): ReactElement {
+export function PromptField({ prompt, error, onChange, ref }: PromptFieldProps): ReactElement {
   return (
     <TextField
+      ref={ref}
       label="Scenario"
       isLabelHidden
       multiline
@@ -33,5 +33,5 @@ export function PromptField({ prompt, error, onChange }: PromptFieldProps): Reac
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: INPUT_MIN_HEIGHT, maxHeight: INPUT_MAX_HEIGHT },
+  input: { minHeight: INPUT_MIN_HEIGHT },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, SCREEN_GUTTER, spacing } from '@/constants/layout';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
@@ -45,7 +46,7 @@ export function BottomSheet({
       <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
         <View style={styles.header}>
           <View style={styles.titles}>
-            <AppText role="heading" variant="section">
+            <AppText role="heading" variant="section" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {title}
             </AppText>
             {!!subtitle && <AppText tone="secondary">{subtitle}</AppText>}

@@ -55,8 +55,9 @@ export function Dialog({
 const styles = StyleSheet.create({
   dialog: {
     flexShrink: 1,
-    gap: spacing.xl,
-    padding: spacing.xl,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.divider,

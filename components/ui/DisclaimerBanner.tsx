@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, getTint } from '@/constants/colors';
 import { iconSizes, spacing } from '@/constants/layout';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/typography';
 import { DISCLAIMER } from '@/domain/result/resultText';
 
 import { AppText } from './AppText';
@@ -12,7 +13,12 @@ export function DisclaimerBanner(): ReactElement {
   return (
     <View style={styles.banner}>
       <Icon name="info" size={iconSizes.xs} color={colors.warning} />
-      <AppText variant="caption" tone="warning" style={styles.text}>
+      <AppText
+        variant="caption"
+        tone="warning"
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        style={styles.text}
+      >
         {DISCLAIMER}
       </AppText>
     </View>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { ButtonProps } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
 
@@ -10,7 +9,6 @@ export type ErrorStateProps = {
   icon?: IconName;
   onRetry?: () => void;
   isRetrying?: boolean;
-  secondaryAction?: ButtonProps;
 };
 
 export function ErrorState({

@@ -1,64 +1,78 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, ScrollView, TextInput } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { FormScrollView } from './FormScrollView';
+import { TextField } from './TextField';
 
 const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
 
-function renderForm({ inputTop = 400, inputHeight = 50 } = {}) {
-  jest.mocked(ScrollView.prototype.getNativeScrollRef).mockReturnValue({});
-  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
-    measureLayout: (_container, onSuccess) => onSuccess(0, inputTop, 300, inputHeight),
-  });
-  render(<FormScrollView aria-label="Form" />);
+function renderForm({ fieldHeight = 80, viewportHeight = 600 } = {}) {
+  jest.mocked(ScrollView.prototype.getInnerViewRef).mockReturnValue({});
+  jest
+    .mocked(View.prototype.measureLayout)
+    .mockImplementation((_content, onSuccess) => onSuccess(0, 400, 300, fieldHeight));
+  render(
+    <FormScrollView aria-label="Form">
+      <TextField label="Name" value="" />
+    </FormScrollView>,
+  );
+  resizeViewport(viewportHeight);
 }
 
 function resizeViewport(height) {
   fireEvent(screen.getByLabelText('Form'), 'layout', { nativeEvent: { layout: { height } } });
 }
 
-function emitKeyboardEvent(name) {
-  act(() => DeviceEventEmitter.emit(name, { endCoordinates: { height: 300 } }));
+function fireFieldEvent(eventName) {
+  fireEvent(screen.getByLabelText('Name'), eventName);
 }
 
-afterEach(() => {
-  emitKeyboardEvent('keyboardDidHide');
-  scrollTo.mockClear();
+function getScrollOffsets() {
+  return scrollTo.mock.calls.map(([{ y }]) => y);
+}
+
+afterEach(() => scrollTo.mockClear());
+
+it('reveals a field that gains focus after the viewport has shrunk', () => {
+  renderForm({ viewportHeight: 200 });
+
+  fireFieldEvent('focus');
+
+  // 400 + 80 + 8 − 200
+  expect(getScrollOffsets()).toEqual([288]);
 });
 
-it('reveals the input when the keyboard shows after the viewport has shrunk', () => {
+it('reveals the focused field when the viewport shrinks', () => {
   renderForm();
+  fireFieldEvent('focus');
+
   resizeViewport(200);
 
-  emitKeyboardEvent('keyboardDidShow');
-
-  expect(scrollTo).toHaveBeenLastCalledWith({ y: 282 });
+  expect(getScrollOffsets()).toEqual([288]);
 });
 
-it('reveals the input when the viewport shrinks after the keyboard has shown', () => {
-  renderForm();
-  resizeViewport(600);
-  emitKeyboardEvent('keyboardDidShow');
-
-  resizeViewport(200);
-
-  expect(scrollTo.mock.calls).toEqual([[{ y: 282 }]]);
-});
-
-it('does not scroll while the input is visible', () => {
-  renderForm();
-  resizeViewport(200);
+it('does not scroll while the field is visible', () => {
+  renderForm({ viewportHeight: 200 });
   fireEvent.scroll(screen.getByLabelText('Form'), { nativeEvent: { contentOffset: { y: 350 } } });
 
-  emitKeyboardEvent('keyboardDidShow');
+  fireFieldEvent('focus');
 
-  expect(scrollTo).not.toHaveBeenCalled();
+  expect(getScrollOffsets()).toEqual([]);
 });
 
-it('shows the top of an input that is taller than the viewport', () => {
-  renderForm({ inputHeight: 500 });
+it('does not scroll to a field that has lost focus', () => {
+  renderForm();
+  fireFieldEvent('focus');
+  fireFieldEvent('blur');
+
   resizeViewport(200);
 
-  emitKeyboardEvent('keyboardDidShow');
+  expect(getScrollOffsets()).toEqual([]);
+});
 
-  expect(scrollTo).toHaveBeenLastCalledWith({ y: 400 });
+it('shows the top of a field that is taller than the viewport', () => {
+  renderForm({ fieldHeight: 500, viewportHeight: 200 });
+
+  fireFieldEvent('focus');
+
+  expect(getScrollOffsets()).toEqual([400]);
 });

@@ -1,23 +1,18 @@
-import {
-  type ReactElement,
-  type Ref,
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-} from 'react';
-import { Keyboard, ScrollView, type ScrollViewProps, TextInput } from 'react-native';
+import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 
-/** The space for the hint or error below an input. */
-const BOTTOM_CLEARANCE = spacing.xxxl;
+import { KeepInViewContext, type KeepInView } from './keepInViewContext';
+
+/** React Native's type declarations omit this method. */
+type ScrollViewWithContent = ScrollView & { getInnerViewRef(): View | null };
 
 export type FormScrollViewProps = ScrollViewProps & { ref?: Ref<ScrollView> };
 
 /**
- * Keeps the focused input visible when the keyboard or a footer shrinks the viewport, which iOS
- * does not do. A FlatList takes it through `renderScrollComponent`.
+ * Keeps the focused field and its error in view when the keyboard or a footer shrinks
+ * the viewport. A FlatList takes it through `renderScrollComponent`.
  */
 export function FormScrollView({
   ref,
@@ -25,43 +20,55 @@ export function FormScrollView({
   onScroll,
   ...scrollProps
 }: FormScrollViewProps): ReactElement {
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewWithContent>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
+  const fieldRef = useRef<View>(null);
   useImperativeHandle(ref, () => scrollRef.current as ScrollView, []);
 
-  const revealFocusedInput = useCallback((): void => {
-    const container = scrollRef.current?.getNativeScrollRef();
-    if (!container) return;
-    // The callback runs only for an input inside `container`. `top` ignores the scroll offset.
-    TextInput.State.currentlyFocusedInput()?.measureLayout(container, (_x, top, _width, height) => {
+  const revealField = useCallback((): void => {
+    const content = scrollRef.current?.getInnerViewRef();
+    if (!content) return;
+    fieldRef.current?.measureLayout(content, (_left, top, _width, height) => {
       const viewport = viewportRef.current;
-      const minOffset = Math.min(top, top + height + BOTTOM_CLEARANCE - viewport.height);
-      if (viewport.offset < minOffset) scrollRef.current?.scrollTo({ y: minOffset });
+      if (viewport.height === 0) return;
+      // At this offset the field is at the bottom, which leaves the most space for its label.
+      const minOffset = Math.min(top, top + height + spacing.sm - viewport.height);
+      if (viewport.offset >= minOffset && viewport.offset <= top) return;
+      scrollRef.current?.scrollTo({ y: Math.max(0, minOffset), animated: false });
     });
   }, []);
 
-  // The viewport shrinks before this event on iOS, and after it on Android.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedInput);
-    return () => subscription.remove();
-  }, [revealFocusedInput]);
+  const keepInView: KeepInView = useCallback(
+    (field) => {
+      fieldRef.current = field;
+      revealField();
+      return () => {
+        if (fieldRef.current === field) fieldRef.current = null;
+      };
+    },
+    [revealField],
+  );
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
-      scrollEventThrottle={16}
-      {...scrollProps}
-      ref={scrollRef}
-      onScroll={(event) => {
-        viewportRef.current.offset = event.nativeEvent.contentOffset.y;
-        onScroll?.(event);
-      }}
-      onLayout={(event) => {
-        viewportRef.current.height = event.nativeEvent.layout.height;
-        if (Keyboard.isVisible()) revealFocusedInput();
-        onLayout?.(event);
-      }}
-    />
+    <KeepInViewContext value={keepInView}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        scrollEventThrottle={16}
+        {...scrollProps}
+        ref={scrollRef}
+        onScroll={(event) => {
+          viewportRef.current.offset = event.nativeEvent.contentOffset.y;
+          onScroll?.(event);
+        }}
+        onLayout={(event) => {
+          const { height } = event.nativeEvent.layout;
+          const hasGrown = viewportRef.current.height > 0 && height >= viewportRef.current.height;
+          viewportRef.current.height = height;
+          if (!hasGrown) revealField();
+          onLayout?.(event);
+        }}
+      />
+    </KeepInViewContext>
   );
 }

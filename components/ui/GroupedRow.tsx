@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -9,12 +9,20 @@ export type GroupedRowProps = {
   isLast: boolean;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 };
 
 /** One slice of a grouped card, so that the rows of a virtualised list render as a single card. */
-export function GroupedRow({ isFirst, isLast, children, style }: GroupedRowProps): ReactElement {
+export function GroupedRow({
+  isFirst,
+  isLast,
+  children,
+  style,
+  ref,
+}: GroupedRowProps): ReactElement {
   return (
     <View
+      ref={ref}
       style={[styles.row, isFirst && styles.first, isLast ? styles.last : styles.divided, style]}
     >
       {children}

@@ -14,11 +14,10 @@ export type HeroFigureProps = {
   text: string;
   size?: keyof typeof figureTypography;
   tone?: Tone;
-  align?: 'left' | 'center';
 };
 
 /** Fills its parent's width, and reduces the font size until `text` fits on one line. */
-export function HeroFigure({ text, size = 'hero', tone, align }: HeroFigureProps): ReactElement {
+export function HeroFigure({ text, size = 'hero', tone }: HeroFigureProps): ReactElement {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const width = measuredWidth || windowWidth - 2 * SCREEN_GUTTER;
@@ -37,7 +36,6 @@ export function HeroFigure({ text, size = 'hero', tone, align }: HeroFigureProps
       <AppText
         variant="display"
         tone={tone}
-        align={align}
         allowFontScaling={false}
         style={{ fontSize, fontWeight, lineHeight: Math.ceil(fontSize * LINE_HEIGHT_RATIO) }}
       >

@@ -1,28 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { CARD_RESERVED_WIDTH, spacing } from '@/constants/layout';
 
+import { AmountText } from './AmountText';
 import { AppText } from './AppText';
 
-export type KeyValueRowProps = {
-  label: string;
-  /** Text, or an inline text element such as PercentText. */
-  value: ReactNode;
-  valueTone?: Tone;
-};
+export type KeyValueRowProps = { label: string; value: string };
 
 /** A long value wraps to its own line and is never truncated. */
-export function KeyValueRow({ label, value, valueTone }: KeyValueRowProps): ReactElement {
+export function KeyValueRow({ label, value }: KeyValueRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <AppText tone="secondary" style={styles.label}>
         {label}
       </AppText>
-      <AppText variant="rowTitle" tone={valueTone} align="right" style={styles.value}>
-        {value}
-      </AppText>
+      <AmountText
+        text={value}
+        reservedWidth={CARD_RESERVED_WIDTH}
+        variant="rowTitle"
+        align="right"
+        style={styles.value}
+      />
     </View>
   );
 }

@@ -2,11 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, type Tone } from '@/constants/colors';
-import { iconSizes, sizes, spacing } from '@/constants/layout';
+import { CARD_RESERVED_WIDTH, iconSizes, sizes, spacing } from '@/constants/layout';
 
+import { AmountText } from './AmountText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { PressableSurface, type PressableSurfaceProps } from './PressableSurface';
+
+/** Allows for a leading tile and a trailing icon. */
+const RESERVED_WIDTH = CARD_RESERVED_WIDTH + 2 * spacing.md + sizes.smallTile + iconSizes.lg;
 
 export type ListRowProps = Omit<PressableSurfaceProps, 'children'> & {
   title: string;
@@ -45,9 +49,12 @@ export function ListRow({
             )}
           </AppText>
           {!!subtitle && (
-            <AppText variant="caption" tone="secondary">
-              {subtitle}
-            </AppText>
+            <AmountText
+              text={subtitle}
+              reservedWidth={RESERVED_WIDTH}
+              variant="caption"
+              tone="secondary"
+            />
           )}
         </View>
         {!!value && (

@@ -11,9 +11,7 @@ export type NameDialogProps = {
   isVisible: boolean;
   title: string;
   message?: string;
-  label?: string;
   initialName?: string;
-  placeholder?: string;
   submitLabel: string;
   /** Returns the message for an invalid trimmed name, or null. */
   validateName: (name: string) => string | null;
@@ -22,19 +20,15 @@ export type NameDialogProps = {
   /** Returns the message for a rejection of `onSubmit`. */
   describeError: (error: Error) => string;
   onClose: () => void;
-  onClosed?: () => void;
 };
 
 export function NameDialog({
-  label = 'Name',
   initialName = '',
-  placeholder,
   submitLabel,
   validateName,
   onSubmit,
   describeError,
   onClose,
-  onClosed,
   ...dialogProps
 }: NameDialogProps): ReactElement {
   const [editedName, setEditedName] = useState<string | null>(null);
@@ -64,7 +58,6 @@ export function NameDialog({
   function resetEntry(): void {
     setEditedName(null);
     setErrorMessage(null);
-    onClosed?.();
   }
 
   return (
@@ -85,9 +78,8 @@ export function NameDialog({
       }
     >
       <TextField
-        label={label}
+        label="Name"
         value={name}
-        placeholder={placeholder}
         error={errorMessage}
         autoFocus
         selectTextOnFocus

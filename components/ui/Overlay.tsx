@@ -7,6 +7,7 @@ import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { durationsMs } from '@/constants/motion';
 
+import { KeepInViewContext } from './keepInViewContext';
 import { useOverlayPresence } from './useOverlayPresence';
 
 const SLIDE_DISTANCES = { bottom: 120, center: 12 } as const;
@@ -80,7 +81,10 @@ export function Overlay({
               onPress={dismissKeyboardOrClose}
               style={StyleSheet.absoluteFill}
             />
-            <Animated.View style={[styles.panel, slideStyle]}>{content}</Animated.View>
+            <Animated.View style={[styles.panel, slideStyle]}>
+              {/* A field in the modal must not scroll the screen beneath it. */}
+              <KeepInViewContext value={null}>{content}</KeepInViewContext>
+            </Animated.View>
           </View>
         </KeyboardAvoidingView>
       </Animated.View>

@@ -1,11 +1,10 @@
 import { HeaderHeightContext } from 'expo-router/react-navigation';
-import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import {
   KeyboardAvoidingView,
-  type ScrollView,
-  type ScrollViewProps,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -17,6 +16,9 @@ import { SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { FormScrollView } from './FormScrollView';
 import { screenStyles } from './screenStyles';
 
+/** At the default text size. */
+const MIN_HEIGHT_WITH_FOOTER_NOTE = 200;
+
 export type ScreenProps = {
   /** Selects the safe-area edges that neither a stack header nor the tab bar covers. */
   kind: 'tab' | 'pushed' | 'headerless';
@@ -26,10 +28,10 @@ export type ScreenProps = {
   header?: ReactNode;
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Above `footer`. Hidden while large text and the keyboard leave little height for a field. */
+  footerNote?: ReactNode;
   /** Drawn behind everything, including the safe areas. */
   background?: ReactNode;
-  refreshControl?: ScrollViewProps['refreshControl'];
-  scrollRef?: Ref<ScrollView>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -39,14 +41,15 @@ export function Screen({
   isScrollable = true,
   header,
   footer,
+  footerNote,
   background,
-  refreshControl,
-  scrollRef,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const stackHeaderHeight = useContext(HeaderHeightContext) ?? 0;
+  const { fontScale } = useWindowDimensions();
+  const [isFooterNoteVisible, setIsFooterNoteVisible] = useState(true);
   const paddingTop = kind === 'pushed' ? 0 : insets.top;
   const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
   // The keyboard covers the bottom inset, so that inset is subtracted from the offset.
@@ -60,6 +63,11 @@ export function Screen({
     >
       {background}
       <View
+        onLayout={({ nativeEvent }) =>
+          setIsFooterNoteVisible(
+            nativeEvent.layout.height >= MIN_HEIGHT_WITH_FOOTER_NOTE * fontScale,
+          )
+        }
         style={[
           styles.fill,
           { paddingTop, paddingBottom, paddingLeft: insets.left, paddingRight: insets.right },
@@ -68,8 +76,6 @@ export function Screen({
         {header}
         {isScrollable ? (
           <FormScrollView
-            ref={scrollRef}
-            refreshControl={refreshControl}
             contentContainerStyle={[screenStyles.content, styles.spaced, contentStyle]}
           >
             {children}
@@ -77,7 +83,12 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}
-        {!!footer && <View style={styles.footer}>{footer}</View>}
+        {!!footer && (
+          <View style={styles.footer}>
+            {isFooterNoteVisible && footerNote}
+            {footer}
+          </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

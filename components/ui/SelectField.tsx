@@ -10,21 +10,13 @@ import { fieldStyles } from './fieldStyles';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 
-export type SelectFieldProps = Omit<FieldFrameProps, 'children'> & {
+export type SelectFieldProps = Omit<FieldFrameProps, 'children' | 'isKeptInView'> & {
   value: string | null;
-  placeholder?: string;
   onPress: () => void;
-  isDisabled?: boolean;
 };
 
-export function SelectField({
-  value,
-  placeholder = 'Choose',
-  onPress,
-  isDisabled,
-  ...frameProps
-}: SelectFieldProps): ReactElement {
-  const text = value || placeholder;
+export function SelectField({ value, onPress, ...frameProps }: SelectFieldProps): ReactElement {
+  const text = value || 'Choose';
 
   function openOptions(): void {
     Keyboard.dismiss();
@@ -32,10 +24,9 @@ export function SelectField({
   }
 
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame {...frameProps} isKeptInView={!!frameProps.error}>
       <PressableSurface
         aria-label={`${frameProps.label}, ${text}`}
-        disabled={isDisabled}
         onPress={openOptions}
         style={[fieldStyles.box, styles.box, !!frameProps.error && fieldStyles.invalid]}
       >

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_GUTTER, spacing } from '@/constants/layout';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 
@@ -12,7 +13,7 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {title}
         </AppText>
         {!!subtitle && <AppText tone="secondary">{subtitle}</AppText>}

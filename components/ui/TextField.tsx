@@ -17,9 +17,11 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { fieldStyles } from './fieldStyles';
 
 const MULTILINE_MIN_HEIGHT = 84;
+/** Longer text scrolls inside the input, which keeps the caret above the keyboard. */
+const MULTILINE_MAX_HEIGHT = 132;
 
 export type TextFieldProps = Omit<TextInputProps, 'style'> &
-  Omit<FieldFrameProps, 'children'> & {
+  Omit<FieldFrameProps, 'children' | 'isKeptInView'> & {
     value: string;
     /** Shows a character counter. Unlike `maxLength`, it never truncates pasted text. */
     characterLimit?: number;
@@ -30,6 +32,7 @@ export type TextFieldProps = Omit<TextInputProps, 'style'> &
 export function TextField({
   label,
   isLabelHidden,
+  containerRef,
   error,
   hint,
   style,
@@ -43,7 +46,15 @@ export function TextField({
   const characterCount = inputProps.value.length;
 
   return (
-    <FieldFrame label={label} isLabelHidden={isLabelHidden} error={error} hint={hint} style={style}>
+    <FieldFrame
+      label={label}
+      isLabelHidden={isLabelHidden}
+      isKeptInView={isFocused}
+      containerRef={containerRef}
+      error={error}
+      hint={hint}
+      style={style}
+    >
       <View
         style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
       >
@@ -95,6 +106,7 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: MULTILINE_MIN_HEIGHT,
+    maxHeight: MULTILINE_MAX_HEIGHT,
     lineHeight: typography.bodyLarge.lineHeight,
     textAlignVertical: 'top',
   },

@@ -22,8 +22,8 @@ interface HoldingFormState {
   /** The errors of the fields that the user has filled in and left, or of all after a submit. */
   visibleErrors: HoldingFormErrors;
   markFieldVisited: (field: HoldingFormField) => void;
-  /** Returns the holding, or shows every error and returns null. */
-  validateHolding: () => Holding | null;
+  /** Parses the form, and shows every error if it is invalid. */
+  validateHolding: () => ReturnType<typeof parseHoldingForm>;
 }
 
 /** Holds the editor's text for `original`, or for a new holding when it is undefined. */
@@ -51,11 +51,12 @@ export function useHoldingForm(
     if (form[field] !== '') setVisitedFields(new Set(visitedFields).add(field));
   }
 
-  function validateHolding(): Holding | null {
-    if (result.status === 'valid') return result.holding;
-    setIsSubmitted(true);
-    playErrorHaptic();
-    return null;
+  function validateHolding(): typeof result {
+    if (result.status === 'invalid') {
+      setIsSubmitted(true);
+      playErrorHaptic();
+    }
+    return result;
   }
 
   return {

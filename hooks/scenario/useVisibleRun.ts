@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { isDisconnected, type TrackedRun } from '@/domain/scenario/trackedRun';
 import { playErrorHaptic, playSuccessHaptic } from '@/lib/haptics';
 import { showToast } from '@/lib/toast';
+import { useGoBack } from '../useGoBack';
 import { useOnlineAction } from '../useOnlineAction';
 import { useUserStores } from '../useUserStores';
 import { getComposerHref, getRunHref } from './runHrefs';
@@ -25,7 +26,7 @@ function showResult(run: TrackedRun, hasComposerBeneath: boolean): void {
     });
   }
   playSuccessHaptic();
-  // The result takes the composer's place too, so that Back returns to where the user began.
+  // The result replaces the composer too, so that Back returns to where the user began.
   if (hasComposerBeneath) router.dismiss();
   router.replace(getRunHref(run));
 }
@@ -34,6 +35,7 @@ function showResult(run: TrackedRun, hasComposerBeneath: boolean): void {
 export function useVisibleRun(): VisibleRun {
   const { runId, origin } = useLocalSearchParams<{ runId: string; origin?: 'composer' }>();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const runStore = useUserStores().runs;
   const { cancelRun, retryRun, acknowledgeRun, setVisibleRun } = runStore.getState();
   const isHydrated = useStore(runStore, (state) => state.isHydrated);
@@ -59,9 +61,9 @@ export function useVisibleRun(): VisibleRun {
       if (run.status === 'failed') playErrorHaptic();
       if (run.status === 'cancelled') {
         showOutcomeToast(run);
-        router.back();
+        goBack();
       }
-    }, [acknowledgeRun, hasComposerBeneath, run]),
+    }, [acknowledgeRun, goBack, hasComposerBeneath, run]),
   );
 
   useEffect(() => {
@@ -77,7 +79,7 @@ export function useVisibleRun(): VisibleRun {
     cancel: () => cancelRun(runId),
     retry: useOnlineAction(() => router.setParams({ runId: retryRun(runId) })),
     editScenario(): void {
-      if (hasComposerBeneath) navigation.goBack();
+      if (hasComposerBeneath) goBack();
       else if (run) router.replace(getComposerHref(run));
     },
   };

@@ -1,13 +1,14 @@
 import { router, Stack } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 import { FxFootnote } from '@/components/portfolio/FxFootnote';
 import { FxNotice } from '@/components/portfolio/FxNotice';
 import { PortfolioFallback } from '@/components/portfolio/PortfolioFallback';
 import { PriceAgeNotice } from '@/components/portfolio/PriceAgeNotice';
-import { ComposerFooter } from '@/components/scenario/ComposerFooter';
+import { ComposerButtons } from '@/components/scenario/ComposerButtons';
 import { ComposerNotices } from '@/components/scenario/ComposerNotices';
+import { ComposerStatus } from '@/components/scenario/ComposerStatus';
 import { PortfolioChooser } from '@/components/scenario/PortfolioChooser';
 import { PresetChips } from '@/components/scenario/PresetChips';
 import { PromptField } from '@/components/scenario/PromptField';
@@ -15,6 +16,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { describeRunBlocker } from '@/domain/scenario/runBlocker';
 import { isListedInHistory } from '@/domain/scenario/trackedRun';
 import { useFxNotice } from '@/hooks/portfolio/useFxNotice';
 import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';
@@ -35,7 +37,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
   const account = useAccount();
   const fxNotice = useFxNotice();
   const { isOnline, rejectedEdits, onDismissRejectedEdit } = useSyncNotices();
-  const scrollRef = useRef<ScrollView>(null);
+  const promptRef = useRef<TextInput>(null);
   const isPromptInHistory = trackedRuns.some(
     (run) => isListedInHistory(run) && run.prompt === form.prompt.trim(),
   );
@@ -43,8 +45,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
 
   const analyse = useOnlineAction((): void => {
     const prompt = form.validatePrompt();
-    // The field and its error are at the end of the form.
-    if (prompt === null) return scrollRef.current?.scrollToEnd();
+    if (prompt === null) return promptRef.current?.focus();
     Keyboard.dismiss();
     hideToast();
     const runId = runStore.getState().startRun({
@@ -57,21 +58,22 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
     router.navigate(`/scenario/running?runId=${runId}&origin=composer`);
   });
 
-  const footer = (
-    <ComposerFooter
-      portfolio={portfolio}
-      fxRates={fxNotice.fxRates}
-      isFxLoading={fxNotice.status === 'loading'}
-      account={account}
-      now={fxNotice.now}
-      isOnline={isOnline}
-      onAnalyse={analyse}
-      onUpgrade={() => router.navigate('/paywall?reason=quota_exceeded')}
-    />
-  );
+  const blocker = describeRunBlocker(portfolio, fxNotice.fxRates, fxNotice.status === 'loading');
 
   return (
-    <Screen kind="pushed" scrollRef={scrollRef} footer={footer}>
+    <Screen
+      kind="pushed"
+      footerNote={<ComposerStatus blocker={blocker} quota={account?.quota} now={fxNotice.now} />}
+      footer={
+        <ComposerButtons
+          account={account}
+          isBlocked={blocker !== null}
+          isOnline={isOnline}
+          onAnalyse={analyse}
+          onUpgrade={() => router.navigate('/paywall?reason=quota_exceeded')}
+        />
+      }
+    >
       <PortfolioChooser
         portfolios={form.portfolios}
         portfolio={portfolio}
@@ -89,7 +91,12 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
       />
       <FxNotice {...fxNotice} portfolios={[portfolio]} />
       <PresetChips selectedKey={form.presetKey} onSelect={form.selectPreset} />
-      <PromptField prompt={form.prompt} error={form.promptError} onChange={form.setPrompt} />
+      <PromptField
+        ref={promptRef}
+        prompt={form.prompt}
+        error={form.promptError}
+        onChange={form.setPrompt}
+      />
       <View>
         <PriceAgeNotice
           holdings={portfolio.holdings}

@@ -1,8 +1,8 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import type { TextInput } from 'react-native';
 import { FxFootnote } from '@/components/portfolio/FxFootnote';
-import { HoldingFields } from '@/components/portfolio/HoldingFields';
+import { HoldingFields, type HoldingFieldsHandle } from '@/components/portfolio/HoldingFields';
 import { HoldingSummary } from '@/components/portfolio/HoldingSummary';
 import { PortfolioFallback } from '@/components/portfolio/PortfolioFallback';
 import { SaveFooter } from '@/components/portfolio/SaveFooter';
@@ -20,6 +20,7 @@ import { useFxNotice } from '@/hooks/portfolio/useFxNotice';
 import { useHoldingForm } from '@/hooks/portfolio/useHoldingForm';
 import { usePortfolioActions } from '@/hooks/portfolio/usePortfolioActions';
 import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLocale } from '@/hooks/useLocale';
 
 type HoldingEditorProps = { portfolio: Portfolio; original: Holding | undefined };
@@ -28,35 +29,36 @@ function HoldingEditor({ portfolio, original }: HoldingEditorProps): ReactElemen
   const { id: portfolioId, baseCurrency } = portfolio;
   const locale = useLocale();
   const fxNotice = useFxNotice();
-  const scrollRef = useRef<ScrollView>(null);
+  const fieldsRef = useRef<HoldingFieldsHandle>(null);
+  const noteRef = useRef<TextInput>(null);
   const { form, setForm, otherHoldings, hasChanges, visibleErrors, ...validation } = useHoldingForm(
     portfolio,
     original,
   );
+  const goBack = useGoBack();
   const submission = useEditSubmission(hasChanges);
   const { deleteHolding } = usePortfolioActions(portfolioId);
   const { fxRates } = fxNotice;
   const preview = calculateHoldingPreview(form, { otherHoldings, baseCurrency }, fxRates, locale);
-  const isNoteTooLong = form.note.length > MAX_NOTE_LENGTH;
 
   function saveHolding(): void {
-    if (original && !hasChanges) return submission.leaveScreen(router.back);
-    const holding = validation.validateHolding();
-    if (holding) {
+    if (original && !hasChanges) return submission.leaveScreen(goBack);
+    const result = validation.validateHolding();
+    if (result.status === 'valid') {
       submission.submitEdit(
-        { kind: 'upsertHoldings', portfolioId, holdings: [holding] },
-        router.back,
+        { kind: 'upsertHoldings', portfolioId, holdings: [result.holding] },
+        goBack,
       );
-    } else if (isNoteTooLong) {
-      scrollRef.current?.scrollToEnd();
+    } else if (result.errors.note) {
+      noteRef.current?.focus();
     } else {
-      scrollRef.current?.scrollTo({ y: 0 });
+      fieldsRef.current?.focusInvalidField(result.errors);
     }
   }
 
   function leaveAndDelete(holdingId: string): void {
     submission.leaveScreen(() => {
-      router.back();
+      goBack();
       void deleteHolding(holdingId);
     });
   }
@@ -64,10 +66,10 @@ function HoldingEditor({ portfolio, original }: HoldingEditorProps): ReactElemen
   return (
     <Screen
       kind="pushed"
-      scrollRef={scrollRef}
       footer={<SaveFooter {...submission} label="Save holding" onSave={saveHolding} />}
     >
       <HoldingFields
+        ref={fieldsRef}
         form={form}
         errors={visibleErrors}
         currencies={listHoldingCurrencies(fxRates)}
@@ -76,6 +78,7 @@ function HoldingEditor({ portfolio, original }: HoldingEditorProps): ReactElemen
       />
       <HoldingSummary preview={preview} currency={form.currency} baseCurrency={baseCurrency} />
       <TextField
+        ref={noteRef}
         label="Note (optional)"
         placeholder="Only you can see this"
         multiline
@@ -101,6 +104,7 @@ function HoldingEditor({ portfolio, original }: HoldingEditorProps): ReactElemen
 export default function HoldingScreen(): ReactElement {
   const { holdingId } = useLocalSearchParams<{ holdingId?: string }>();
   const { portfolio, fallbackProps } = useRoutePortfolio();
+  const goBack = useGoBack();
   const original = portfolio?.holdings.find(({ id }) => id === holdingId);
 
   function renderContent(): ReactElement {
@@ -112,7 +116,7 @@ export default function HoldingScreen(): ReactElement {
           icon="search"
           title="Holding not found"
           message="It may have been deleted on another device."
-          action={{ label: 'Go back', onPress: router.back }}
+          action={{ label: 'Go back', onPress: goBack }}
         />
       </Screen>
     );

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ColumnsStep } from '@/components/import/ColumnsStep';
 import { DecimalMarkStep } from '@/components/import/DecimalMarkStep';
@@ -14,6 +14,7 @@ import { useImportSource } from '@/hooks/import/useImportSource';
 import { useEditSubmission } from '@/hooks/portfolio/useEditSubmission';
 import { useFxNotice } from '@/hooks/portfolio/useFxNotice';
 import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useServices } from '@/hooks/useServices';
 import { useUserStores } from '@/hooks/useUserStores';
 import { showToast } from '@/lib/toast';
@@ -28,13 +29,14 @@ function ImportFlow({ portfolio }: { portfolio: Portfolio }): ReactElement {
   // The preview must keep showing the old values while the screen slides away after the save.
   const [confirmedPortfolio, setConfirmedPortfolio] = useState<Portfolio | null>(null);
   const isSourceRead = result !== null && result.status !== 'failed';
+  const goBack = useGoBack();
   const submission = useEditSubmission(isSourceRead || pastedText.trim() !== '');
 
   function importRows(rows: PreviewRow[]): void {
     const holdings = rows.map((row) => createHolding(row, createId, getServerTime()));
     setConfirmedPortfolio(portfolio);
     submission.submitEdit({ kind: 'upsertHoldings', portfolioId: portfolio.id, holdings }, () => {
-      router.back();
+      goBack();
       showToast({ tone: 'success', message: `Imported ${formatCount(rows.length, 'holding')}` });
     });
   }

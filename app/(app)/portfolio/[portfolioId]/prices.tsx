@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { PortfolioFallback } from '@/components/portfolio/PortfolioFallback';
 import { PriceList, type PriceListHandle } from '@/components/portfolio/PriceList';
@@ -12,6 +12,7 @@ import { parsePriceUpdate } from '@/domain/portfolio/priceUpdate';
 import { useEditSubmission } from '@/hooks/portfolio/useEditSubmission';
 import { usePriceDrafts } from '@/hooks/portfolio/usePriceDrafts';
 import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useLocale } from '@/hooks/useLocale';
 import { useUserStores } from '@/hooks/useUserStores';
 import { playErrorHaptic } from '@/lib/haptics';
@@ -24,6 +25,7 @@ function PriceForm({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { drafts, hasDrafts, getDraft, setDraft } = usePriceDrafts();
   const [isToggleChecked, setIsToggleChecked] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const goBack = useGoBack();
   const submission = useEditSubmission(hasDrafts);
 
   function savePrices(): void {
@@ -35,11 +37,11 @@ function PriceForm({ portfolio }: { portfolio: Portfolio }): ReactElement {
       playErrorHaptic();
       listRef.current?.focusRow(update.firstInvalidIndex);
     } else if (update.holdings.length === 0) {
-      submission.leaveScreen(router.back);
+      submission.leaveScreen(goBack);
     } else {
       submission.submitEdit(
         { kind: 'upsertHoldings', portfolioId, holdings: update.holdings },
-        router.back,
+        goBack,
       );
     }
   }
@@ -51,7 +53,7 @@ function PriceForm({ portfolio }: { portfolio: Portfolio }): ReactElement {
           icon="tag"
           title="No prices to update"
           message="This portfolio has no holdings yet."
-          action={{ label: 'Go back', onPress: router.back }}
+          action={{ label: 'Go back', onPress: goBack }}
         />
       </Screen>
     );
@@ -61,17 +63,18 @@ function PriceForm({ portfolio }: { portfolio: Portfolio }): ReactElement {
     <Screen
       kind="pushed"
       isScrollable={false}
+      footerNote={
+        hasDrafts &&
+        holdings.length > 1 && (
+          <UnchangedPricesToggle isChecked={isToggleChecked} onChange={setIsToggleChecked} />
+        )
+      }
       footer={
-        <>
-          {hasDrafts && holdings.length > 1 && (
-            <UnchangedPricesToggle isChecked={isToggleChecked} onChange={setIsToggleChecked} />
-          )}
-          <SaveFooter
-            {...submission}
-            label={hasDrafts ? 'Save prices' : 'Confirm prices are current'}
-            onSave={savePrices}
-          />
-        </>
+        <SaveFooter
+          {...submission}
+          label={hasDrafts ? 'Save prices' : 'Confirm prices are current'}
+          onSave={savePrices}
+        />
       }
     >
       <PriceList

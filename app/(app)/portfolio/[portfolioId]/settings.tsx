@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PortfolioFallback } from '@/components/portfolio/PortfolioFallback';
 import { PortfolioFields } from '@/components/portfolio/PortfolioFields';
@@ -9,18 +9,20 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { useEditSubmission } from '@/hooks/portfolio/useEditSubmission';
 import { usePortfolioForm } from '@/hooks/portfolio/usePortfolioForm';
 import { useRoutePortfolio } from '@/hooks/portfolio/useRoutePortfolio';
+import { useGoBack } from '@/hooks/useGoBack';
 
 function SettingsForm({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const form = usePortfolioForm(portfolio);
+  const goBack = useGoBack();
   const submission = useEditSubmission(form.hasChanges);
 
   function saveDetails(): void {
-    if (!form.hasChanges) return submission.leaveScreen(router.back);
+    if (!form.hasChanges) return submission.leaveScreen(goBack);
     const details = form.validateDetails();
     if (!details) return;
     submission.submitEdit(
       { kind: 'updatePortfolio', portfolioId: portfolio.id, ...details },
-      router.back,
+      goBack,
     );
   }
 
