@@ -1,5 +1,10 @@
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
+const EMULATOR_SETUP_FILES = [
+  '<rootDir>/test/support/setupEmulators.ts',
+  '<rootDir>/test/support/setupAdminApps.ts',
+];
+
 /** Packages that publish ES modules, JSX or Flow to React Native and so need Babel. */
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -40,6 +45,7 @@ function createNativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
+    testPathIgnorePatterns: ['/node_modules/', ...(platform === 'ios' ? ['android.test'] : [])],
     testEnvironment: '<rootDir>/test/support/NativeEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -62,7 +68,9 @@ module.exports = {
   maxWorkers: '50%',
   // A function's first call starts a process, and a first render may transform modules.
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '2GB',
+  // Jest allows a worker 500 ms to exit and then reports a leak. Node can need that long to free
+  // 1 GB, so a worker restarts before it grows that large.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     {
       ...createNodeProject('unit', ['<rootDir>/**/*.test.ts']),
@@ -71,14 +79,10 @@ module.exports = {
     createNodeProject(
       'emulator',
       ['<rootDir>/test/(functions|rules)/**/*.test.ts'],
-      ['<rootDir>/test/support/setupEmulators.ts'],
+      EMULATOR_SETUP_FILES,
     ),
     createNativeProject('ios'),
     createNativeProject('android'),
-    createNodeProject(
-      'browser',
-      ['<rootDir>/test/browser/**/*.test.ts'],
-      ['<rootDir>/test/support/setupEmulators.ts'],
-    ),
+    createNodeProject('browser', ['<rootDir>/test/browser/**/*.test.ts'], EMULATOR_SETUP_FILES),
   ],
 };
