@@ -32,7 +32,7 @@ const layerZones = LAYERS.flatMap((layer) =>
 );
 
 const releaseZone = {
-  target: [...LAYERS, 'index.tsx', 'AppRoot.tsx'],
+  target: [...LAYERS, 'index.tsx', 'AppRoot.tsx', 'AppProviders.tsx'],
   from: DEVELOPMENT_DIRECTORIES,
   message: 'Release code must not import development code.',
 };
