@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { parseImport, type ImportResult } from '@/domain/import/parseImport';
 import { decodeFile, findFileProblem } from '@/domain/import/source';
+import { runCommand } from '@/scripts/runCommand';
 import { createImportSummary } from './importSummary';
 
 const USAGE = 'Usage: npm run -s import:preview -- FILE [--decimal-mark=.|--decimal-mark=,]';
@@ -39,9 +40,4 @@ function printPreview(): void {
   }
 }
 
-try {
-  printPreview();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+void runCommand(printPreview);

@@ -3,6 +3,7 @@ import { eraseUser } from '@/functions/src/auth/eraseUser';
 import { requireVariable } from '@/functions/src/environment';
 import { createFirebaseDependencies } from '@/functions/src/firebaseDependencies';
 import { queryUserByEmail } from '@/functions/src/users';
+import { runCommand } from './runCommand';
 
 /** Fulfils a deletion request that arrived by email, exactly as Delete account does in the app. */
 async function deleteAccount(commandArguments: string[]): Promise<void> {
@@ -19,7 +20,4 @@ async function deleteAccount(commandArguments: string[]): Promise<void> {
   console.log(`Deleted the account of ${email} from project ${projectId}`);
 }
 
-deleteAccount(process.argv.slice(2)).catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+void runCommand(() => deleteAccount(process.argv.slice(2)));

@@ -8,6 +8,7 @@ import {
   type CaseScore,
   type EvaluationSummary,
 } from './evaluation/scoring';
+import { runCommand } from './runCommand';
 
 function formatSeconds(durationMs: number): string {
   return `${(durationMs / 1000).toFixed(1)} s`;
@@ -46,7 +47,4 @@ async function evaluateModel(): Promise<void> {
   process.exitCode = summary.passCount === summary.caseCount ? 0 : 1;
 }
 
-evaluateModel().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+void runCommand(evaluateModel);

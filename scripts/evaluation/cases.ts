@@ -85,7 +85,7 @@ export const EVALUATION_CASES: readonly EvaluationCase[] = [
     ],
   },
   {
-    name: 'An unhedged fund beside its hedged twin',
+    name: 'An unhedged fund beside its hedged equivalent',
     scenario: AUD_FALLS,
     holdings: [VGS, VGAD],
     checks: [

@@ -9,7 +9,7 @@ const INSTALL_INSTRUCTIONS = {
   chromium: 'Install Chromium, which the browser tests need, or set CHROMIUM_PATH.',
 };
 
-/** Returns the path of a required program, from PATH or from a variable such as CHROMIUM_PATH. */
+/** Returns the path of a required program, from PATH. CHROMIUM_PATH overrides Chromium's. */
 export function requireProgram(name: keyof typeof INSTALL_INSTRUCTIONS): string {
   const searchDirectories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const programPath =

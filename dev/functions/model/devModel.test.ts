@@ -9,20 +9,24 @@ import { buildModelHolding, buildScenarioInput } from '@/test/fakeModel';
 import { createDevModel } from './devModel';
 import { KNOWN_ASSETS } from './knownAssets';
 
-function analyse(overrides: Partial<ScenarioInput>, mode: Modes['model'] = 'valid', options = {}) {
+function analyseWithDevModel(
+  overrides: Partial<ScenarioInput>,
+  mode: Modes['model'] = 'valid',
+  options = {},
+) {
   const model = createDevModel(async () => mode);
   return analyseScenario(buildScenarioInput(overrides), { model, timeoutMs: 90_000, ...options });
 }
 
 describe('the dev model', () => {
   it.each(Object.values(PRESETS))('recognises the preset $label', async ({ label, prompt }) => {
-    expect((await analyse({ scenario: prompt })).assumptions.title).toBe(label);
+    expect((await analyseWithDevModel({ scenario: prompt })).assumptions.title).toBe(label);
   });
 
   it('names no similar episode for text without a keyword', async () => {
-    expect((await analyse({ scenario: 'Aliens land in Sydney.' })).assumptions.episodeIds).toEqual(
-      [],
-    );
+    expect(
+      (await analyseWithDevModel({ scenario: 'Aliens land in Sydney.' })).assumptions.episodeIds,
+    ).toEqual([]);
   });
 
   it.each([
@@ -32,13 +36,13 @@ describe('the dev model', () => {
     ['for 999 years', 3650],
     ['by surprise', 90],
   ])('reads the horizon of "%s"', async (period, expectedDays) => {
-    const { assumptions } = await analyse({ scenario: `Rates rise ${period}.` });
+    const { assumptions } = await analyseWithDevModel({ scenario: `Rates rise ${period}.` });
 
     expect(assumptions.horizonDays).toBe(expectedDays);
   });
 
   it('uses a stated value of the Australian dollar', async () => {
-    const { assumptions } = await analyse({ scenario: 'AUD falls to 50 US cents.' });
+    const { assumptions } = await analyseWithDevModel({ scenario: 'AUD falls to 50 US cents.' });
 
     expect(assumptions.exchangeRates).toMatchObject([{ currency: 'USD', projectedRate: '2' }]);
   });
@@ -55,21 +59,24 @@ describe('the dev model', () => {
     ['A 25% fall in house prices.', 'Property', '-25'],
     ['China stops buying iron ore.', 'Miners', '-30'],
   ])('for "%s" assumes that %s change by %s%%', async (scenario, label, change) => {
-    const { assumptions } = await analyse({ scenario });
+    const { assumptions } = await analyseWithDevModel({ scenario });
 
     expect(assumptions.marketMoves).toContainEqual({ label, change, unit: 'percent' });
   });
 
-  it('lifts an oil producer when the oil price doubles', async () => {
+  it('projects a rise for an oil producer when the oil price doubles', async () => {
     const holdings = [buildModelHolding({ ticker: 'WDS' })];
 
-    const { projections } = await analyse({ scenario: 'The oil price doubles.', holdings });
+    const { projections } = await analyseWithDevModel({
+      scenario: 'The oil price doubles.',
+      holdings,
+    });
 
     expect(projections[0]?.direction).toBe('up');
   });
 
   it('quotes the episode table as evidence', async () => {
-    const { projections } = await analyse({
+    const { projections } = await analyseWithDevModel({
       holdings: [buildModelHolding({ ticker: 'NVDA', exchange: 'NASDAQ', currency: 'USD' })],
     });
 
@@ -93,9 +100,9 @@ describe('the dev model', () => {
     ],
     [{ ticker: 'QZXW' }, { assetName: null, benchmarkId: 'asx200' }],
   ] as const)('maps %j to %j', async (holding, expected) => {
-    expect((await analyse({ holdings: [buildModelHolding(holding)] })).projections).toMatchObject([
-      expected,
-    ]);
+    expect(
+      (await analyseWithDevModel({ holdings: [buildModelHolding(holding)] })).projections,
+    ).toMatchObject([expected]);
   });
 
   it('maps known assets only to benchmarks in the table', () => {
@@ -134,7 +141,7 @@ describe('the dev model', () => {
 
     await fc.assert(
       fc.asyncProperty(input, async (overrides) => {
-        expect(await analyse(overrides)).toEqual(await analyse(overrides));
+        expect(await analyseWithDevModel(overrides)).toEqual(await analyseWithDevModel(overrides));
       }),
       { seed: 1, numRuns: 60 },
     );
@@ -146,12 +153,12 @@ describe('the dev model', () => {
     ['unavailable', 'model_unavailable'],
     ['slow', 'timeout'],
   ] as const)('in the mode %s gives %s', async (mode, code) => {
-    await expect(analyse({}, mode, { timeoutMs: 200 })).rejects.toMatchObject({ code });
+    await expect(analyseWithDevModel({}, mode, { timeoutMs: 200 })).rejects.toMatchObject({ code });
   });
 
-  it('obeys a tag in the text before the mode', async () => {
+  it('prefers a tag in the text to the mode', async () => {
     await expect(
-      analyse({ scenario: 'Rates rise [dev:refusing]' }, 'unavailable'),
+      analyseWithDevModel({ scenario: 'Rates rise [dev:refusing]' }, 'unavailable'),
     ).rejects.toMatchObject({ code: 'refused' });
   });
 });

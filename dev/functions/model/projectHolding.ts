@@ -8,8 +8,8 @@ import type { Theme } from './theme';
 import { findTheme } from './themes';
 
 const UNRECOGNISED_CONFIDENCE = 15;
-/** The share of a non-US stock's move that follows its industry and not its home index. */
-const INDUSTRY_SHARE = 0.7;
+/** The fraction of a non-US stock's move that follows its industry and not its home index. */
+const INDUSTRY_FRACTION = 0.7;
 
 /** Returns the series that the figure mainly follows: for a non-US stock, its industry's. */
 function getDriverId({ benchmarkId, sector }: Asset, { assetType }: ModelHolding): string {
@@ -27,7 +27,12 @@ function describeHistory(theme: Theme, seriesId: string): string[] {
 }
 
 /** Rises with the share of episodes that moved the same way, and falls with sensitivity. */
-function rateConfidence(theme: Theme, asset: Asset, driverId: string, changePct: number): number {
+function calculateConfidence(
+  theme: Theme,
+  asset: Asset,
+  driverId: string,
+  changePct: number,
+): number {
   if (asset.name === null) return UNRECOGNISED_CONFIDENCE;
   const observations = theme.hasSimilarEpisodes ? listObservations(theme, driverId) : [];
   const agreeingCount = observations.filter(({ change }) => change * changePct > 0).length;
@@ -42,11 +47,11 @@ export function projectHolding(holding: ModelHolding, input: BatchInput): Holdin
   const sector = SECTORS[asset.sector];
   const driverId = getDriverId(asset, holding);
 
-  const estimate = (seriesId: string): number =>
+  const estimateSeries = (seriesId: string): number =>
     estimateLogReturn(theme, seriesId, input.interpretation.horizonDays);
   const logReturn =
-    INDUSTRY_SHARE * estimate(driverId) +
-    (1 - INDUSTRY_SHARE) * estimate(asset.benchmarkId ?? driverId);
+    INDUSTRY_FRACTION * estimateSeries(driverId) +
+    (1 - INDUSTRY_FRACTION) * estimateSeries(asset.benchmarkId ?? driverId);
   const priceChangePct = convertToChangePct(asset.sensitivity * logReturn);
   const hasUsdRate = input.exchangeRates.some(({ currency }) => currency === 'USD');
   const isUsdAvailable = hasUsdRate || input.baseCurrency === 'USD';
@@ -61,6 +66,6 @@ export function projectHolding(holding: ModelHolding, input: BatchInput): Holdin
     evidence: [...describeHistory(theme, driverId), sector.trait],
     thesisBreaks: [priceChangePct < 0 ? sector.upside : sector.downside, theme.reversal],
     priceChangePct,
-    confidence: rateConfidence(theme, asset, driverId, priceChangePct),
+    confidence: calculateConfidence(theme, asset, driverId, priceChangePct),
   };
 }
