@@ -9,7 +9,7 @@ const ACKNOWLEDGE_PATTERN =
   /^POST \/applications\/app\.squall\/purchases\/subscriptions\/pro\/tokens\/([^/]+):acknowledge$/;
 
 interface FakeSubscription extends Record<string, unknown> {
-  /** Answers lookups with this status instead of the subscription. */
+  /** Responds to lookups with this status instead of the subscription. */
   lookupStatus?: number;
   acknowledgeStatus?: number;
 }

@@ -9,9 +9,16 @@ import { createTestServer } from './functions/harness';
 import { seedPortfolio } from './seed';
 import { getAppFirestore } from './support/emulators';
 
-type Row = [ticker: string, exchange: string, AssetType, quantity: string, price: string, string];
+type HoldingRow = [
+  ticker: string,
+  exchange: string,
+  assetType: AssetType,
+  quantity: string,
+  unitPrice: string,
+  currency: string,
+];
 
-const SAMPLE_ROWS: Row[] = [
+const SAMPLE_ROWS: HoldingRow[] = [
   ['VAS', 'ASX', 'etf', '210', '104.62', 'AUD'],
   ['NVDA', 'NASDAQ', 'stock', '62', '182.4', 'USD'],
   ['BHP', 'ASX', 'stock', '320', '45.1', 'AUD'],
@@ -20,13 +27,13 @@ const SAMPLE_ROWS: Row[] = [
   ['TLT', 'NASDAQ', 'etf', '45', '88.2', 'USD'],
 ];
 
-const FURTHER_TICKERS = {
+const EXTRA_TICKERS_BY_EXCHANGE = {
   ASX: 'CSL NAB WBC ANZ WES WOW MQG RIO FMG TLS WDS GMG XRO QAN',
   NASDAQ: 'AAPL MSFT AMZN GOOGL META TSLA AVGO AMD NFLX COST PEP ADBE INTC CSCO QCOM',
   NYSE: 'JPM V XOM JNJ WMT PG KO CVX LLY UNH HD BAC MCD DIS CAT',
 };
 
-function buildRowHolding([ticker, exchange, assetType, quantity, unitPrice, currency]: Row) {
+function buildRowHolding([ticker, exchange, assetType, quantity, unitPrice, currency]: HoldingRow) {
   const priceUpdatedAt = new Date().toISOString();
   return buildHolding({
     ticker,
@@ -41,13 +48,13 @@ function buildRowHolding([ticker, exchange, assetType, quantity, unitPrice, curr
 
 /** Builds up to 50 holdings with real tickers and invented quantities and prices. */
 export function buildSampleHoldings(holdingCount = SAMPLE_ROWS.length): Holding[] {
-  const furtherRows = Object.entries(FURTHER_TICKERS).flatMap(([exchange, tickers]) =>
-    tickers.split(' ').map((ticker, index): Row => {
+  const extraRows = Object.entries(EXTRA_TICKERS_BY_EXCHANGE).flatMap(([exchange, tickers]) =>
+    tickers.split(' ').map((ticker, index): HoldingRow => {
       const currency = exchange === 'ASX' ? 'AUD' : 'USD';
       return [ticker, exchange, 'stock', `${60 - 3 * index}`, `${40 + 9.5 * index}`, currency];
     }),
   );
-  return [...SAMPLE_ROWS, ...furtherRows].slice(0, holdingCount).map(buildRowHolding);
+  return [...SAMPLE_ROWS, ...extraRows].slice(0, holdingCount).map(buildRowHolding);
 }
 
 export function seedSamplePortfolio(

@@ -1,14 +1,10 @@
 import { screen, waitFor } from 'expo-router/testing-library';
 import { buildPortfolio } from '../builders';
-import { seedPortfolio } from '../seed';
-import { getAppFirestore, seedUser } from '../support/emulators';
 import { pressButton } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { renderPortfolioApp } from '../support/portfolioApp';
 
 async function renderFreeUserWithPortfolio() {
-  const user = await seedUser();
-  await seedPortfolio(getAppFirestore(), user.id, buildPortfolio({ name: 'Long term' }));
-  await renderApp({ user });
+  await renderPortfolioApp({ portfolios: [buildPortfolio({ name: 'Long term' })] });
   await screen.findByText('Long term');
 }
 

@@ -24,13 +24,13 @@ function waitUntilStored({ storage }: AppServices, runId: string) {
 
 it('acceptance 8: two saved results compare by holding, with a dash for a missing one', async () => {
   const user = await seedUser();
-  const spike = buildTitledResult('Rate spike', { BHP: '-10', CBA: '-4' });
-  const cut = buildTitledResult('Rate cut', { BHP: '5' });
-  await seedRun(getAppFirestore(), user.id, buildSucceededRun(spike));
-  await seedRun(getAppFirestore(), user.id, buildSucceededRun(cut));
-  await renderApp({ user, path: `/result/${spike.runId}` });
+  const spikeResult = buildTitledResult('Rate spike', { BHP: '-10', CBA: '-4' });
+  const cutResult = buildTitledResult('Rate cut', { BHP: '5' });
+  await seedRun(getAppFirestore(), user.id, buildSucceededRun(spikeResult));
+  await seedRun(getAppFirestore(), user.id, buildSucceededRun(cutResult));
+  await renderApp({ user, path: `/result/${spikeResult.runId}` });
   await saveOpenResult('Spike');
-  await act(async () => router.replace(`/result/${cut.runId}`));
+  await act(async () => router.replace(`/result/${cutResult.runId}`));
   await saveOpenResult('Cut');
   await act(async () => router.dismissTo('/saved'));
 

@@ -15,10 +15,6 @@ async function shareSampleResult() {
   return { user, token: link.token };
 }
 
-async function openSharePage() {
-  return openPublicPage(`/s/${(await shareSampleResult()).token}`);
-}
-
 it('acceptance 9: a signed-out browser reads a shared result until it is revoked', async () => {
   const { user, token } = await shareSampleResult();
 
@@ -33,8 +29,14 @@ it('acceptance 9: a signed-out browser reads a shared result until it is revoked
 });
 
 describe('the share page', () => {
+  let sharePath: string;
+
+  beforeAll(async () => {
+    sharePath = `/s/${(await shareSampleResult()).token}`;
+  });
+
   it('expands the reasoning without JavaScript', async () => {
-    const { page } = await openSharePage();
+    const { page } = await openPublicPage(sharePath);
 
     await page.locator('summary', { hasText: 'NVDA' }).click();
 
@@ -42,7 +44,7 @@ describe('the share page', () => {
   });
 
   it('forbids caching, indexing and scripts', async () => {
-    const { response } = await openSharePage();
+    const { response } = await openPublicPage(sharePath);
 
     expect(response.headers()).toMatchObject({
       'cache-control': 'private, no-store',
@@ -53,7 +55,7 @@ describe('the share page', () => {
   });
 
   it('applies its stylesheet under the Content-Security-Policy', async () => {
-    const { page } = await openSharePage();
+    const { page } = await openPublicPage(sharePath);
 
     const background = await page.evaluate('getComputedStyle(document.body).backgroundColor');
 
@@ -61,13 +63,13 @@ describe('the share page', () => {
   });
 
   it('makes no further request', async () => {
-    const { page } = await openSharePage();
+    const { page } = await openPublicPage(sharePath);
 
     expect(await page.evaluate('performance.getEntriesByType("resource").length')).toBe(0);
   });
 
   it('has "Get the app" as its only link, which leads to the stores', async () => {
-    const { page } = await openSharePage();
+    const { page } = await openPublicPage(sharePath);
 
     await page.getByRole('link').click();
 
@@ -78,7 +80,7 @@ describe('the share page', () => {
   });
 
   it('has no serious accessibility violation', async () => {
-    const { page } = await openSharePage();
+    const { page } = await openPublicPage(sharePath);
     await page.locator('summary', { hasText: 'NVDA' }).click();
 
     expect(await findSeriousViolations(page)).toEqual([]);

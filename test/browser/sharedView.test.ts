@@ -1,6 +1,5 @@
-import { createTestServer } from '../functions/harness';
+import { createAppServer } from '../sampleData';
 import { openApp } from '../support/browser';
-import { getAppFirestore } from '../support/emulators';
 import { seedUserWithLink } from '../support/savedResultFixtures';
 
 it('acceptance 9: the app opens a link signed out without private data, until it is revoked', async () => {
@@ -11,7 +10,7 @@ it('acceptance 9: the app opens a link signed out without private data, until it
   await page.getByRole('button', { name: /ASX · BHP Group/ }).waitFor();
   expect(await page.locator('body').innerText()).not.toMatch(/A\$|Long term|@/);
 
-  await createTestServer({ firestore: getAppFirestore() }).call(user.id, 'revokeShare', { token });
+  await createAppServer().call(user.id, 'revokeShare', { token });
   await page.reload();
 
   await page.getByText('This result is no longer shared.').waitFor();

@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
-import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import type { UserRecord } from '@/domain/account/account';
 import { AppError } from '@/domain/errors';
 import { getUserReference } from '@/functions/src/collections';
@@ -8,7 +8,7 @@ import type { AppServices } from '@/lib/services';
 import { buildPortfolio, TEST_TIMESTAMP } from '../builders';
 import { seedPortfolio } from '../seed';
 import { getAppFirestore, seedUser } from '../support/emulators';
-import { pressButton } from '../support/interactions';
+import { fillFields, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-linking', () => ({
@@ -77,7 +77,7 @@ it.each([
 ])('%s opens its web page', async (name, expectedUrl) => {
   await openAccount();
 
-  await userEvent.press(screen.getByRole('link', { name }));
+  await pressControl('link', name);
 
   expect(openURL).toHaveBeenLastCalledWith(expect.stringMatching(expectedUrl));
 });
@@ -127,7 +127,7 @@ describe('sign-out', () => {
     const { app } = await openAccount({ plan: 'pro' });
     await app.setOnline(false);
     await act(async () => router.push('/portfolio/new'));
-    await userEvent.paste(await screen.findByLabelText('Name'), 'Growth');
+    await fillFields({ Name: 'Growth' });
     await pressButton('Create portfolio');
     await screen.findByText(/Add holding/);
     await act(async () => router.dismissTo('/account'));
@@ -167,7 +167,7 @@ describe('account deletion', () => {
     expect(await listUserKeys(app.services, user.id)).toEqual([]);
   });
 
-  it('shows a failure and can be repeated', async () => {
+  it('succeeds on a second attempt after a network failure', async () => {
     const { app, user } = await openDeletion();
     const { api } = app.services;
     const callFunction = api.call;

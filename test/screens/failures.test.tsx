@@ -1,6 +1,7 @@
-import { screen, userEvent } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import * as keyPointModule from '@/components/account/KeyPoint';
 import { seedUser } from '../support/emulators';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -30,7 +31,7 @@ describe('the error boundary', () => {
     const { componentSpy } = await renderFailingApp();
     componentSpy.mockRestore();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(await screen.findByText('Hypothetical, always')).toBeOnTheScreen();
   });
@@ -39,7 +40,7 @@ describe('the error boundary', () => {
 describe('an unknown link', () => {
   async function leaveNotFoundScreen() {
     await screen.findByRole('heading', { name: 'Page not found' });
-    await userEvent.press(screen.getByRole('button', { name: 'Go to Squall' }));
+    await pressButton('Go to Squall');
   }
 
   it('leads to the disclaimer on first launch', async () => {

@@ -1,7 +1,8 @@
 import { screen, userEvent, waitFor, within } from 'expo-router/testing-library';
 import { DAY_MS } from '@/domain/time';
 import { buildHolding, buildPortfolio } from '../builders';
-import { fillFields, pressButton } from '../support/interactions';
+import { buildUpsertEdit } from '../editBuilders';
+import { fillFields, pressButton, pressControl } from '../support/interactions';
 import { getPastTimestamp, renderPortfolioApp } from '../support/portfolioApp';
 
 const OLD_TIMESTAMP = getPastTimestamp(21 * DAY_MS);
@@ -32,7 +33,7 @@ describe('Holding editor', () => {
     expect(screen.getByText('Already in portfolio.')).toBeOnTheScreen();
   });
 
-  it('shows an error once its field is left', async () => {
+  it('shows an error when its field loses focus', async () => {
     await renderDetail();
     await pressButton('Add holding');
 
@@ -45,7 +46,7 @@ describe('Holding editor', () => {
     await renderDetail();
     await pressButton('Add holding');
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Crypto' }));
+    await pressControl('radio', 'Crypto');
     await fillFields({ Quantity: '0.5', 'Unit price': '400' });
 
     // 200 USD × 1.5 = 300 AUD, of 1,200 AUD
@@ -76,7 +77,7 @@ describe('Holding editor', () => {
 });
 
 describe('price update', () => {
-  it('leaves the age of an unchanged price alone', async () => {
+  it('keeps the age of an unchanged price', async () => {
     await renderDetail();
     await pressButton('Update prices');
 
@@ -120,29 +121,30 @@ describe('price update', () => {
 });
 
 describe('offline edits', () => {
-  async function addHoldingOffline(otherDeviceEdit = null) {
-    const app = await renderDetail();
-    await screen.findByText('A$900.00');
-    if (otherDeviceEdit) await app.editOnOtherDevice(otherDeviceEdit);
+  async function addHoldingOffline(app) {
     await app.setOnline(false);
     await addHolding('WES');
     await screen.findByRole('button', { name: 'WES' });
+  }
+
+  async function renderWithQueuedEdit() {
+    const app = await renderDetail();
+    await screen.findByText('A$900.00');
+    await addHoldingOffline(app);
     return app;
   }
 
-  async function causeRejection() {
-    const holdings = [buildHolding({ ticker: 'WES' })];
-    const app = await addHoldingOffline({
-      kind: 'upsertHoldings',
-      portfolioId: portfolio.id,
-      holdings,
-    });
+  async function renderWithRejectedEdit() {
+    const app = await renderDetail();
+    await screen.findByText('A$900.00');
+    await app.editOnOtherDevice(buildUpsertEdit(portfolio.id, buildHolding({ ticker: 'WES' })));
+    await addHoldingOffline(app);
     await app.setOnline(true);
     await screen.findByText('Not saved. Already in portfolio.');
   }
 
   it('marks an edit that waits to be sent', async () => {
-    await addHoldingOffline();
+    await renderWithQueuedEdit();
 
     expect(
       within(screen.getByRole('button', { name: 'WES' })).getByLabelText('Not synced yet'),
@@ -151,7 +153,7 @@ describe('offline edits', () => {
   });
 
   it('removes the mark after reconnecting', async () => {
-    const app = await addHoldingOffline();
+    const app = await renderWithQueuedEdit();
 
     await app.setOnline(true);
 
@@ -160,13 +162,13 @@ describe('offline edits', () => {
   });
 
   it('shows the content of a rejected edit', async () => {
-    await causeRejection();
+    await renderWithRejectedEdit();
 
     expect(screen.getByText(/WES on ASX: 2 × 80\.00/)).toBeOnTheScreen();
   });
 
   it('removes a rejected edit when it is dismissed', async () => {
-    await causeRejection();
+    await renderWithRejectedEdit();
 
     await pressButton('Dismiss');
 
@@ -174,7 +176,7 @@ describe('offline edits', () => {
   });
 
   it('reports a queued edit that cannot be read', async () => {
-    const app = await addHoldingOffline();
+    const app = await renderWithQueuedEdit();
     const { storage } = app.services;
     const queueKey = (await storage.getAllKeys()).find((key) => key.includes('/queue/'));
     await storage.setItem(queueKey, '{"truncated');

@@ -40,7 +40,7 @@ async function expectSaved(readHoldings, expected) {
   await waitFor(async () => expect(await readHoldings()).toMatchObject(expected));
 }
 
-it('imports the ticked rows of a paste', async () => {
+it('imports the checked rows of a paste', async () => {
   const { readHoldings } = await openImport();
 
   await pasteRows('BHP.AX 10 45\nCBA.AX 2 158');
@@ -50,16 +50,33 @@ it('imports the ticked rows of a paste', async () => {
   await expectSaved(readHoldings, [{ ticker: 'BHP', quantity: '10', unitPrice: '45' }]);
 });
 
-it('previews a file with its total and the rows left out, and writes nothing', async () => {
-  const { app, readHoldings } = await openImport();
-  const readBytes = async () => readSampleBytes('schwab');
+describe('the preview of a file', () => {
+  async function previewSampleFile() {
+    const { app, readHoldings } = await openImport();
+    const readBytes = async () => readSampleBytes('schwab');
+    await chooseFile(app, { name: 'schwab.csv', sizeBytes: 1408, readBytes });
+    await screen.findByRole('button', { name: 'Import 4 holdings' });
+    return { readHoldings };
+  }
 
-  await chooseFile(app, { name: 'schwab.csv', sizeBytes: 1408, readBytes });
+  it('shows the total in the base currency', async () => {
+    await previewSampleFile();
 
-  // (3,002 + 1,995 + 2,084.60 + 34,300) USD × 1.5
-  expect(await screen.findByText('A$62,072.40')).toBeOnTheScreen();
-  expect(screen.getByText('Line 9 · Cash')).toBeOnTheScreen();
-  expect(await readHoldings()).toEqual([]);
+    // (3,002 + 1,995 + 2,084.60 + 34,300) USD × 1.5
+    expect(await screen.findByText('A$62,072.40')).toBeOnTheScreen();
+  });
+
+  it('lists the skipped rows', async () => {
+    await previewSampleFile();
+
+    expect(screen.getByText('Line 9 · Cash')).toBeOnTheScreen();
+  });
+
+  it('writes nothing', async () => {
+    const { readHoldings } = await previewSampleFile();
+
+    expect(await readHoldings()).toEqual([]);
+  });
 });
 
 it('refuses a file over 2 MB without reading it', async () => {
@@ -72,12 +89,19 @@ it('refuses a file over 2 MB without reading it', async () => {
   expect(readBytes).not.toHaveBeenCalled();
 });
 
-it('shows old and new values, and updates a holding instead of duplicating it', async () => {
+it('shows the previous values of a holding that a row updates', async () => {
+  await openImport([buildHolding()]);
+
+  await pasteRows('BHP 12 47.5');
+
+  expect(await screen.findByText('Was 10 × 45.00 AUD')).toBeOnTheScreen();
+});
+
+it('updates a holding instead of duplicating it', async () => {
   const holding = buildHolding({ note: 'Core' });
   const { readHoldings } = await openImport([holding]);
 
   await pasteRows('BHP 12 47.5');
-  expect(await screen.findByText('Was 10 × 45.00 AUD')).toBeOnTheScreen();
   await pressButton('Import 1 holding');
 
   await expectSaved(readHoldings, [
@@ -148,12 +172,12 @@ describe('over 50 holdings', () => {
     await pasteRows(buildPastedLines(60));
 
     // 1 − (1 + … + 10) / (1 + … + 60)
-    expect(await screen.findByText(/97.0% of the value/)).toBeOnTheScreen();
+    expect(await screen.findByText(/97\.0% of the value/)).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Import T1' })).not.toBeChecked();
     expect(screen.getByRole('button', { name: 'Import 50 holdings' })).toBeOnTheScreen();
   });
 
-  it('counts the holdings already there, and withholds the import while too many are ticked', async () => {
+  it('blocks the import while existing and checked holdings exceed the limit', async () => {
     await openImport(buildHoldings(49));
 
     await pasteRows('BHP.AX 1 45\nCBA.AX 2 158');

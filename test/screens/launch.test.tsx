@@ -21,9 +21,12 @@ it('opens a linked tab for a signed-in user', async () => {
 });
 
 it('calls functions as the same user after a restart', async () => {
-  const app = await renderApp({ user: await seedUser() });
+  const user = await seedUser();
+  const app = await renderApp({ user });
 
   await app.restart();
+  await screen.findByText('Add your first portfolio.');
 
-  await waitFor(() => expect(app.services.api.call('getFxRates', {})).resolves.toBeDefined());
+  const request = { userId: user.id, cursor: null, mutations: [] };
+  expect((await app.services.api.call('sync', request)).account.id).toBe(user.id);
 });

@@ -3,10 +3,10 @@ import type { CallableName } from '@/domain/api/contracts';
 import { AppError } from '@/domain/errors';
 import { createResultSummary } from '@/domain/result/savedResult';
 import { SHARE_TOKEN_LENGTH } from '@/domain/result/shareLink';
-import type { Api } from '@/lib/services';
 import { buildSucceededRun, TEST_TIMESTAMP } from '../builders';
 import { seedUser } from '../support/emulators';
 import { pressButton } from '../support/interactions';
+import { interceptCallables } from '../support/interceptCallables';
 import { renderApp } from '../support/renderApp';
 import { buildTitledResult } from '../support/savedResultFixtures';
 
@@ -25,11 +25,7 @@ async function openList(path: string, pagedName: CallableName, loadPage: jest.Mo
   await renderApp({
     user: await seedUser(),
     path,
-    services: ({ api }): { api: Api } => ({
-      api: {
-        call: (name, input) => (name === pagedName ? loadPage(input) : api.call(name, input)),
-      },
-    }),
+    services: interceptCallables({ [pagedName]: loadPage }),
   });
   await screen.findByText('Newer');
 }

@@ -1,12 +1,14 @@
 import { openURL } from 'expo-linking';
-import { act, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createFakeBilling, type BillingMode } from '@/dev/fakeBilling';
 import type { Plan } from '@/domain/account/account';
-import { AppError, type ErrorCode } from '@/domain/errors';
+import { AppError } from '@/domain/errors';
 import { getUserReference } from '@/functions/src/collections';
 import { unavailableBilling, type Billing } from '@/lib/billing';
+import { createDeferred } from '../support/deferred';
 import { getAppFirestore, seedUser } from '../support/emulators';
 import { pressButton, pressControl } from '../support/interactions';
+import { interceptCallables } from '../support/interceptCallables';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo-linking', () => ({
@@ -14,7 +16,7 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
 }));
 
-const SUBSCRIBE = 'Subscribe for A$79.99 a year';
+const SUBSCRIBE_LABEL = 'Subscribe for A$79.99 a year';
 
 interface PaywallOptions {
   path?: string;
@@ -31,7 +33,13 @@ async function renderPaywall({
   wrapBilling,
 }: PaywallOptions = {}) {
   const user = await seedUser({ plan });
-  const controls = { mode, verificationErrorCode: null as ErrorCode | null };
+  const controls = { mode, isVerificationReachable: true };
+  const interceptVerification = interceptCallables({
+    verifyPurchase: (callServer) =>
+      controls.isVerificationReachable
+        ? callServer()
+        : Promise.reject(new AppError('network', 'verifyPurchase is unreachable')),
+  });
   const app = await renderApp({
     user,
     path,
@@ -39,12 +47,7 @@ async function renderPaywall({
       const billing = createFakeBilling({ ...defaults, getMode: () => controls.mode });
       return {
         billing: { ...billing, ...wrapBilling?.(billing) },
-        api: {
-          call: (name, input) =>
-            name === 'verifyPurchase' && controls.verificationErrorCode
-              ? Promise.reject(new AppError(controls.verificationErrorCode, 'Simulated failure'))
-              : defaults.api.call(name, input),
-        },
+        ...interceptVerification(defaults),
       };
     },
   });
@@ -54,16 +57,15 @@ async function renderPaywall({
 
 /** Holds the store's payment sheet open until `completePayment` is called. */
 async function renderWithOpenSheet() {
-  let resolveSheet = () => {};
-  const sheet = new Promise<void>((resolve) => (resolveSheet = resolve));
-  const onPurchase = jest.fn(() => sheet);
+  const payment = createDeferred();
+  const onPurchase = jest.fn(() => payment.promise);
   await renderPaywall({
     wrapBilling: ({ purchase }) => ({
       purchase: (...args) => onPurchase().then(() => purchase(...args)),
     }),
   });
-  await pressButton(SUBSCRIBE);
-  return { onPurchase, completePayment: () => act(async () => resolveSheet()) };
+  await pressButton(SUBSCRIBE_LABEL);
+  return { onPurchase, completePayment: () => act(async () => payment.resolve()) };
 }
 
 describe('offer', () => {
@@ -102,7 +104,7 @@ describe('offer', () => {
     await screen.findByText('The store isn’t available');
     controls.mode = 'succeed';
     await pressButton('Try again');
-    expect(await screen.findByRole('button', { name: SUBSCRIBE })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: SUBSCRIBE_LABEL })).toBeOnTheScreen();
   });
 
   it('offers a subscriber the store settings instead of a second subscription', async () => {
@@ -125,7 +127,7 @@ describe('purchase', () => {
   it('buys the selected plan for the signed-in user', async () => {
     const purchase = jest.fn(async () => ({ status: 'cancelled' as const }));
     const { user } = await renderPaywall({ wrapBilling: () => ({ purchase }) });
-    await userEvent.press(await screen.findByRole('radio', { name: /^Monthly/ }));
+    await pressControl('radio', /^Monthly/);
     await pressButton('Subscribe for A$9.99 a month');
     expect(purchase).toHaveBeenCalledWith('pro_monthly', user.id);
   });
@@ -151,7 +153,7 @@ describe('purchase', () => {
     ['fail', /^The purchase didn’t go through/],
   ])('stays on the free plan and explains mode %s', async (mode, expectedText) => {
     const { readPlan } = await renderPaywall({ mode });
-    await pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE_LABEL);
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
     expect(await readPlan()).toBe('free');
   });
@@ -160,7 +162,7 @@ describe('purchase', () => {
     const purchase = jest.fn();
     const { app } = await renderPaywall({ wrapBilling: () => ({ purchase }) });
     await app.setOnline(false);
-    await pressButton(SUBSCRIBE);
+    await pressButton(SUBSCRIBE_LABEL);
     expect(screen.getByText(/Reconnect to subscribe/)).toBeOnTheScreen();
     expect(purchase).not.toHaveBeenCalled();
   });
@@ -169,16 +171,20 @@ describe('purchase', () => {
 describe('payment whose verification failed', () => {
   async function renderUnverifiedPayment() {
     const paywall = await renderPaywall();
-    paywall.controls.verificationErrorCode = 'network';
-    await pressButton(SUBSCRIBE);
+    paywall.controls.isVerificationReachable = false;
+    await pressButton(SUBSCRIBE_LABEL);
     await screen.findByText('Your payment is safe');
-    paywall.controls.verificationErrorCode = null;
+    paywall.controls.isVerificationReachable = true;
     return paywall;
   }
 
-  it('is verified on request, with no second purchase on offer', async () => {
+  it('offers no second purchase', async () => {
+    await renderUnverifiedPayment();
+    expect(screen.queryByRole('button', { name: SUBSCRIBE_LABEL })).toBeNull();
+  });
+
+  it('is verified on request', async () => {
     const { readPlan } = await renderUnverifiedPayment();
-    expect(screen.queryByRole('button', { name: SUBSCRIBE })).toBeNull();
     await pressButton('Switch on Pro');
     await waitFor(() => expect(screen).toHavePathname('/'));
     expect(await readPlan()).toBe('pro');

@@ -3,7 +3,9 @@ import { AppError } from '@/domain/errors';
 import { buildPortfolio } from '../builders';
 import { seedPortfolio } from '../seed';
 import { getAppFirestore, seedUser } from '../support/emulators';
+import { neverRespond } from '../support/fakeRunApi';
 import { fillFields, pressButton } from '../support/interactions';
+import { interceptCallables } from '../support/interceptCallables';
 import { renderApp } from '../support/renderApp';
 
 const portfolio = buildPortfolio();
@@ -17,13 +19,11 @@ async function renderWithSyncMode(syncMode: 'succeed' | 'fail' | 'stall', path =
   await renderApp({
     user,
     path,
-    services: ({ api }) => ({
-      api: {
-        async call(name, input) {
-          if (name !== 'sync' || controls.syncMode === 'succeed') return api.call(name, input);
-          if (controls.syncMode === 'stall') return new Promise(() => {});
-          throw new AppError('network', 'Simulated failure');
-        },
+    services: interceptCallables({
+      sync(callServer) {
+        if (controls.syncMode === 'succeed') return callServer();
+        if (controls.syncMode === 'stall') return neverRespond();
+        throw new AppError('network', 'sync is unreachable');
       },
     }),
   });
@@ -39,18 +39,18 @@ async function renderWithUnsentEdit() {
 }
 
 it.each([
-  ['/', 'Loading portfolios'],
-  [detailPath, 'Loading portfolio'],
-])('shows a skeleton during the first sync: %#', async (path, name) => {
+  ['Loading portfolios', '/'],
+  ['Loading portfolio', detailPath],
+])('shows the skeleton "%s" during the first sync', async (name, path) => {
   await renderWithSyncMode('stall', path);
 
   expect(await screen.findByRole('progressbar', { name })).toBeOnTheScreen();
 });
 
 it.each([
-  ['/', 'Couldn’t load your portfolios'],
-  [detailPath, 'Couldn’t load your portfolio'],
-])('reports a failed first sync: %#', async (path, name) => {
+  ['Couldn’t load your portfolios', '/'],
+  ['Couldn’t load your portfolio', detailPath],
+])('says "%s" after a failed first sync', async (name, path) => {
   await renderWithSyncMode('fail', path);
 
   expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();

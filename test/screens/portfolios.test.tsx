@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen, userEvent, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { RefreshControl } from 'react-native';
 import { HOUR_MS } from '@/domain/time';
 import { buildFxRates, buildHolding, buildHoldings, buildPortfolio } from '../builders';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, pressControl } from '../support/interactions';
 import { getPastTimestamp, renderPortfolioApp } from '../support/portfolioApp';
 
 const usdHolding = buildHolding({ ticker: 'NVDA', exchange: 'NASDAQ', currency: 'USD' });
@@ -27,15 +27,20 @@ async function runRowAction(ticker, actionName) {
 }
 
 describe('Portfolios list', () => {
-  it('shows the total in the base currency and the last run', async () => {
-    const lastRun = { runId: randomUUID(), title: 'Rate spike', overallPct: '-10.2' };
-
-    await renderPortfolioApp({ portfolios: [{ ...mixedPortfolio, lastRun }] });
+  it('shows the total in the base currency', async () => {
+    await renderPortfolioApp({ portfolios: [mixedPortfolio] });
 
     // 450 AUD + 450 USD × 1.5
     expect(await screen.findByText('A$1,125.00')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Last run: Rate spike/ })).toHaveTextContent(
-      /−10.2%/,
+  });
+
+  it('shows the last run', async () => {
+    const lastRun = { runId: randomUUID(), title: 'Rate spike', overallPct: '-10.2' };
+
+    await renderPortfolioApp({ portfolios: [buildPortfolio({ lastRun })] });
+
+    expect(await screen.findByRole('button', { name: /Last run: Rate spike/ })).toHaveTextContent(
+      /−10\.2%/,
     );
   });
 
@@ -160,7 +165,7 @@ describe('Portfolio detail', () => {
     await pressButton('Rename or change currency');
 
     await pressButton(/^Base currency/);
-    await userEvent.press(await screen.findByRole('radio', { name: 'USD · US dollar' }));
+    await pressControl('radio', 'USD · US dollar');
     await pressButton('Save changes');
 
     await screen.findByText('Total value · USD');

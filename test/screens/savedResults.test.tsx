@@ -5,11 +5,7 @@ import { seedRun } from '../seed';
 import { getAppFirestore } from '../support/emulators';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import {
-  buildTitledResult,
-  seedUserWithLink,
-  seedUserWithSavedResults,
-} from '../support/savedResultFixtures';
+import { buildTitledResult, seedUserWithSavedResults } from '../support/savedResultFixtures';
 
 async function openSavedTab(...titles: string[]) {
   const user = await seedUserWithSavedResults(...titles.map((title) => buildTitledResult(title)));
@@ -69,6 +65,15 @@ describe('Saved', () => {
 });
 
 describe('the actions of a result', () => {
+  async function exportPdf() {
+    const { sharing } = await openResult();
+    await pressButton('More actions');
+    await pressButton('Export as PDF');
+    await waitFor(() => expect(sharing.sharePdf).toHaveBeenCalled());
+    const [html, fileName] = sharing.sharePdf.mock.calls[0];
+    return { html, fileName };
+  }
+
   it.each(['Save', 'Share'])('shows the offline toast for %s', async (name) => {
     const { app } = await openResult();
     await app.setOnline(false);
@@ -100,16 +105,16 @@ describe('the actions of a result', () => {
   });
 
   it('exports a PDF without amounts or the portfolio’s name', async () => {
-    const { sharing } = await openResult();
+    const { html } = await exportPdf();
 
-    await pressButton('More actions');
-    await pressButton('Export as PDF');
-
-    await waitFor(() => expect(sharing.sharePdf).toHaveBeenCalled());
-    const [html, fileName] = sharing.sharePdf.mock.calls[0];
-    expect(fileName).toMatch(/^Squall - Recession - 2027-01-\d\d\.pdf$/);
     expect(html).toContain('Higher rates slow construction');
     expect(html).not.toMatch(/A\$45|Long term/);
+  });
+
+  it('names the PDF after the result’s title and date', async () => {
+    const { fileName } = await exportPdf();
+
+    expect(fileName).toMatch(/^Squall - Recession - 2027-01-\d\d\.pdf$/);
   });
 
   it('sends a report', async () => {
@@ -158,64 +163,5 @@ describe('Compare', () => {
     await pressButton('Go to Saved');
 
     expect(screen).toHavePathname('/saved');
-  });
-});
-
-describe('a link', () => {
-  it('is shared again from the Links screen', async () => {
-    const { user, token } = await seedUserWithLink();
-    const sharing = { shareLink: jest.fn(async () => {}), sharePdf: jest.fn() };
-    const app = await renderApp({ user, path: '/links', services: { sharing } });
-
-    await pressButton('Actions for Recession');
-    await pressButton('Share again');
-
-    const url = `${app.services.config.publicBaseUrl}/s/${token}`;
-    await waitFor(() => expect(sharing.shareLink).toHaveBeenCalledWith(url));
-  });
-
-  it('is revoked from the Links screen', async () => {
-    const { user, token } = await seedUserWithLink();
-    const app = await renderApp({ user, path: '/links' });
-
-    await pressButton('Actions for Recession');
-    await pressButton('Stop sharing');
-    await pressButton('Revoke link');
-
-    await screen.findByText('Nothing is shared');
-    await expect(app.services.api.call('getShared', { token })).rejects.toMatchObject({
-      code: 'share_revoked',
-    });
-  });
-
-  it.each([
-    ['/disclaimer', false, false],
-    ['/sign-in', true, false],
-    ['/', true, true],
-  ])('leads to %s through Get the app', async (pathname, hasAcceptedDisclaimer, isSignedIn) => {
-    const { user, token } = await seedUserWithLink();
-    const path = `/s/${token}`;
-    await renderApp({ user: isSignedIn ? user : undefined, hasAcceptedDisclaimer, path });
-    await screen.findByRole('button', { name: /ASX · BHP Group/ });
-
-    await pressButton('Get the app');
-
-    await waitFor(() => expect(screen).toHavePathname(pathname));
-  });
-
-  it('says so when it is unknown', async () => {
-    await renderApp({ path: '/s/unknown' });
-
-    expect(await screen.findByText('We couldn’t find this result')).toBeOnTheScreen();
-  });
-
-  it('loads when the device reconnects', async () => {
-    const { token } = await seedUserWithLink();
-    const app = await renderApp({ path: `/s/${token}`, isOnline: false });
-    await screen.findByText('You’re offline');
-
-    await app.setOnline(true);
-
-    expect(await screen.findByRole('button', { name: /ASX · BHP Group/ })).toBeOnTheScreen();
   });
 });

@@ -1,12 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import type { Plan } from '@/domain/account/account';
 import type { FxRates } from '@/domain/fx';
 import { portfolioSchema, type Portfolio } from '@/domain/portfolio/portfolio';
 import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import { getUserCollection } from '@/functions/src/collections';
 import { buildFxRates } from '../builders';
+import { buildMutations } from '../editBuilders';
 import { seedPortfolio } from '../seed';
 import { getAppFirestore, seedUser } from './emulators';
+import { interceptCallables } from './interceptCallables';
 import { renderApp } from './renderApp';
 
 interface PortfolioAppOptions {
@@ -36,24 +37,14 @@ export async function renderPortfolioApp({
   const app = await renderApp({
     ...launchOptions,
     user,
-    services: ({ api }) => ({
-      api: {
-        call: (name, input) =>
-          name === 'getFxRates' ? Promise.resolve({ fxRates } as never) : api.call(name, input),
-      },
-    }),
+    services: interceptCallables({ getFxRates: () => ({ fxRates }) }),
   });
 
   return Object.assign(app, {
-    /** The app learns of the edit at its next sync. */
+    /** The app receives the edit at its next sync. */
     async editOnOtherDevice(edit: PortfolioEdit) {
-      const mutation = {
-        deviceId: randomUUID(),
-        sequenceNumber: 1,
-        updatedAt: getPastTimestamp(0),
-        edit,
-      };
-      await app.services.api.call('sync', { userId: user.id, cursor: null, mutations: [mutation] });
+      const mutations = buildMutations([edit], getPastTimestamp(0));
+      await app.services.api.call('sync', { userId: user.id, cursor: null, mutations });
     },
 
     async readHoldings(portfolioId: string) {

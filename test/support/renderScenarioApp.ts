@@ -6,6 +6,7 @@ import { getUserCollection, getUserReference } from '@/functions/src/collections
 import type { Api } from '@/lib/services';
 import { buildPortfolio } from '../builders';
 import { seedPortfolio, seedRun } from '../seed';
+import { createDeferred } from './deferred';
 import { getAppFirestore, seedUser } from './emulators';
 import { rejectWith } from './fakeRunApi';
 import { fillFields } from './interactions';
@@ -37,24 +38,22 @@ export async function renderScenarioApp({
     ...portfolios.map((portfolio) => seedPortfolio(firestore, user.id, portfolio)),
     ...runs.map((run) => seedRun(firestore, user.id, run)),
   ]);
-  let releaseResponses = () => {};
-  const release = new Promise<void>((resolve) => (releaseResponses = resolve));
+  const responseDelay = createDeferred();
 
   function wrapApi(api: Api): Api {
     return {
       async call(name, input) {
         if (unreachableCallables.includes(name)) return rejectWith('network')();
         const response = await api.call(name, input);
-        if (delayedCallables.includes(name)) await release;
+        if (delayedCallables.includes(name)) await responseDelay.promise;
         return response;
       },
     };
   }
 
   const app = await renderApp({ user, path, services: ({ api }) => ({ api: wrapApi(api) }) });
-  return {
-    ...app,
-    releaseResponses,
+  return Object.assign(app, {
+    releaseResponses: responseDelay.resolve,
 
     async readUsedCount() {
       return (await getUserReference(firestore, user.id).get()).get('analysesUsed');
@@ -64,7 +63,7 @@ export async function renderScenarioApp({
       const { docs } = await getUserCollection(firestore, user.id, 'runs').get();
       return docs.map((document) => document.data());
     },
-  };
+  });
 }
 
 export function enterScenario(text: string) {

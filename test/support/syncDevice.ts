@@ -3,6 +3,7 @@ import { AppError, type ErrorCode } from '@/domain/errors';
 import type { PortfolioEdit } from '@/domain/portfolio/portfolioEdit';
 import type { Api } from '@/lib/services';
 import { createSyncStore } from '@/stores/sync/syncStore';
+import { createDeferred } from './deferred';
 import { createMemoryStorage } from './memoryStorage';
 import type { MemorySyncServer } from './memorySyncServer';
 import { createTestScope } from './testScope';
@@ -21,7 +22,7 @@ export async function launchDevice(
   { network = 'online' as NetworkMode, clockSkewMs = 0, storage = createMemoryStorage() } = {},
 ) {
   let networkMode = network;
-  let responseGate = Promise.resolve();
+  let responseDelay = Promise.resolve();
   const clock = { skewMs: clockSkewMs };
   const onAccountDeleted = jest.fn();
 
@@ -31,7 +32,7 @@ export async function launchDevice(
     if (mode !== 'online' && mode !== 'losingResponses')
       throw new AppError(mode, 'The call failed');
     const response = server.sync(input);
-    await responseGate;
+    await responseDelay;
     if (mode === 'losingResponses') throw new AppError('network', 'The response was lost');
     return response;
   });
@@ -68,10 +69,10 @@ export async function launchDevice(
 
     /** Delays every response until the returned function is called. */
     holdResponses() {
-      let openGate = () => {};
-      responseGate = new Promise((resolve) => (openGate = resolve));
+      const { promise, resolve } = createDeferred();
+      responseDelay = promise;
       return async () => {
-        openGate();
+        resolve();
         await flushPromises();
       };
     },
@@ -79,7 +80,7 @@ export async function launchDevice(
     async restart(mode = networkMode) {
       app.endSession();
       networkMode = mode;
-      responseGate = Promise.resolve();
+      responseDelay = Promise.resolve();
       app = launchApp();
       await flushPromises();
     },

@@ -1,0 +1,6 @@
+/** Returns a promise that stays pending until `resolve` is called. */
+export function createDeferred() {
+  let resolve = () => {};
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
