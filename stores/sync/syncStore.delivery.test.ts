@@ -185,7 +185,7 @@ describe('accounts', () => {
     const otherServer = createMemorySyncServer();
     const sameDevice = await launchDevice(otherServer, { storage });
     expect(sameDevice.getState().portfolios).toEqual([]);
-    expect(otherServer.exchanges).toMatchObject([{ mutations: [] }]);
+    expect(otherServer.handledRequests).toMatchObject([{ mutations: [] }]);
   });
 
   it('ignores a response that arrives after the session ended', async () => {

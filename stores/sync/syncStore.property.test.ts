@@ -77,7 +77,7 @@ async function runStep(device: SyncDevice, step: Step, stepIndex: number) {
 
 /** Lists each mutation once, as it first arrived, with the timestamp that the server gave it. */
 function listArrivals(server: MemorySyncServer) {
-  return server.exchanges
+  return server.handledRequests
     .flatMap(({ mutations, rejections, receivedAt }) =>
       mutations.map((mutation) => ({
         id: getMutationId(mutation),

@@ -7,7 +7,7 @@ import { listActivePortfolios, upsertPortfolio } from '@/domain/sync/mergeEdit';
 import type { Mutation, Rejection } from '@/domain/sync/mutation';
 import { buildUser } from '../builders';
 
-interface Exchange {
+interface HandledRequest {
   mutations: Mutation[];
   rejections: Rejection[];
   receivedAt: string;
@@ -23,7 +23,7 @@ export function createMemorySyncServer(
 
   const server = {
     account: initialAccount,
-    exchanges: [] as Exchange[],
+    handledRequests: [] as HandledRequest[],
 
     getPortfolios: () => listActivePortfolios(portfolios),
 
@@ -33,7 +33,7 @@ export function createMemorySyncServer(
       const state = { account: server.account, portfolios, devices: [...devices.values()] };
       const { revision, rejections, ...changes } = mergeBatch(state, mutations, now);
       server.account = { ...server.account, revision };
-      server.exchanges.push({ mutations, rejections, receivedAt: now.toISOString() });
+      server.handledRequests.push({ mutations, rejections, receivedAt: now.toISOString() });
       portfolios = changes.changedPortfolios.reduce(upsertPortfolio, portfolios);
       changes.changedDevices.forEach((device) => devices.set(device.id, device));
 
