@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
 import { spacing } from '@/constants/layout';
 import { CodeField } from './CodeField';
-import { RequestStatus } from './RequestStatus';
+import { SignInFrame } from './SignInFrame';
 
 export interface CodeStepProps {
   email: string;
@@ -37,15 +36,10 @@ export function CodeStep({
   onChangeEmail,
 }: CodeStepProps): ReactElement {
   return (
-    <Screen
-      kind="headerless"
-      contentStyle={styles.content}
-      footer={
-        <>
-          <RequestStatus isSlow={isSlow} error={requestError} />
-          <Button label="Sign in" isLoading={isVerifying} onPress={onSubmit} />
-        </>
-      }
+    <SignInFrame
+      isSlow={isSlow}
+      error={requestError}
+      action={{ label: 'Sign in', isLoading: isVerifying, onPress: onSubmit }}
     >
       <View style={styles.heading}>
         <AppText role="heading" variant="title">
@@ -78,12 +72,11 @@ export function CodeStep({
           />
         </View>
       </View>
-    </Screen>
+    </SignInFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xxl },
   heading: { gap: spacing.sm },
   actions: {
     flexDirection: 'row',

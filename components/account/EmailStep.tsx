@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { Logo } from '@/components/ui/Logo';
-import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { sizes, spacing } from '@/constants/layout';
-import { RequestStatus } from './RequestStatus';
+import { SignInFrame } from './SignInFrame';
 
 export interface EmailStepProps {
   emailText: string;
@@ -28,15 +26,10 @@ export function EmailStep({
   onSubmit,
 }: EmailStepProps): ReactElement {
   return (
-    <Screen
-      kind="headerless"
-      contentStyle={styles.content}
-      footer={
-        <>
-          <RequestStatus isSlow={isSlow} error={requestError} />
-          <Button label="Send code" isLoading={isPending} onPress={onSubmit} />
-        </>
-      }
+    <SignInFrame
+      isSlow={isSlow}
+      error={requestError}
+      action={{ label: 'Send code', isLoading: isPending, onPress: onSubmit }}
     >
       <View style={styles.heading}>
         <Logo size={sizes.tile} />
@@ -62,12 +55,11 @@ export function EmailStep({
         onChangeText={onChangeText}
         onSubmitEditing={() => onSubmit()}
       />
-    </Screen>
+    </SignInFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.xxl },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });
