@@ -3,30 +3,42 @@ import type { CallableName } from '@/domain/api/contracts';
 import type { ErrorCode } from '@/domain/errors';
 import { findSeriousViolations } from '../support/accessibility';
 import { saveScreenshot } from '../support/browser';
+import {
+  findLayoutFaults,
+  LARGE_PHONE,
+  PHONES,
+  simulatePhone,
+  SMALL_PHONE,
+} from '../support/phones';
 
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
-
-/** Longer than the app's longest transition. JavaScript animations emit no event to wait for. */
-const SETTLE_MS = 450;
+function scrollToTop(element: HTMLElement | SVGElement) {
+  element.style.scrollMarginTop = '16px';
+  element.scrollIntoView();
+  // The call above also scrolls the document, which would move the header out of view.
+  window.scrollTo(0, 0);
+}
 
 /**
- * Saves `screenshots/{width}x{height}/{name}.png` at each size, and checks the state with axe.
+ * Saves `screenshots/{phone}/{name}.png` for each phone, and checks its layout and accessibility.
  * `topElement` is scrolled to the top of each picture.
  */
 export async function captureState(page: Page, name: string, topElement?: Locator) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(SETTLE_MS);
-    await topElement?.evaluate((element) => {
-      element.style.scrollMarginTop = '16px';
-      element.scrollIntoView();
-      // The call above also scrolls the document, which would move the header out of view.
-      window.scrollTo(0, 0);
-    });
-    await saveScreenshot(page, `${viewport.width}x${viewport.height}/${name}`);
+  const faults: string[] = [];
+  for (const phone of PHONES) {
+    await simulatePhone(page, phone);
+    await topElement?.evaluate(scrollToTop);
+    await saveScreenshot(page, `${phone.name}/${name}`);
+    faults.push(...(await findLayoutFaults(page, phone)).map((fault) => `${phone.name}: ${fault}`));
+  }
+  await simulatePhone(page, LARGE_PHONE);
+  expect([...faults, ...(await findSeriousViolations(page))]).toEqual([]);
+}
+
+/** Like `captureState`, for a web page, whose safe areas and text size the browser handles. */
+export async function captureWebPage(page: Page, name: string) {
+  for (const { name: phoneName, width, height } of [SMALL_PHONE, LARGE_PHONE]) {
+    await page.setViewportSize({ width, height });
+    await saveScreenshot(page, `${phoneName}/${name}`);
   }
   expect(await findSeriousViolations(page)).toEqual([]);
 }

@@ -6,7 +6,7 @@ import {
 } from '../sampleData';
 import { openPublicPage, saveScreenshot } from '../support/browser';
 import { seedUser } from '../support/emulators';
-import { captureState } from './capture';
+import { captureWebPage } from './capture';
 
 const server = createAppServer();
 
@@ -27,7 +27,7 @@ it.each([1, 6, 50])('share page with %i holdings', async (holdingCount) => {
   const { page } = await openPublicPage(`/s/${token}`, { width: 1200, height: 900 });
 
   await saveScreenshot(page, `desktop/web-share-${holdingCount}`);
-  await captureState(page, `web-share-${holdingCount}`);
+  await captureWebPage(page, `web-share-${holdingCount}`);
 });
 
 it('revoked link', async () => {
@@ -35,7 +35,7 @@ it('revoked link', async () => {
   await server.call(user.id, 'revokeShare', { token });
   const { page } = await openPublicPage(`/s/${token}`);
 
-  await captureState(page, 'web-revoked');
+  await captureWebPage(page, 'web-revoked');
 });
 
 it.each([
@@ -47,5 +47,5 @@ it.each([
 ])('%s', async (path, name) => {
   const { page } = await openPublicPage(path);
 
-  await captureState(page, name);
+  await captureWebPage(page, name);
 });

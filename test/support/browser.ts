@@ -5,7 +5,9 @@ import { DEV_PROJECT_ID } from '@/dev/project';
 import { requireVariable } from '@/functions/src/environment';
 import { ROOT_DIRECTORY } from '@/scripts/stack/settings';
 import { launchChromium, openPhonePage, seedLocalStorage } from './chromium';
-import { buildStorageEntries, createCustomToken, type LaunchOptions } from './emulators';
+import { createCustomToken } from './emulators';
+import { buildStorageEntries, type LaunchOptions } from './launchOptions';
+import { enableFontScale } from './phones';
 
 let browserPromise: Promise<Browser> | undefined;
 
@@ -36,6 +38,7 @@ export async function openApp(options: OpenAppOptions = {}) {
   if (options.user) url.searchParams.set('token', await createCustomToken(options.user));
 
   const page = await openPage(options.viewport);
+  await enableFontScale(page);
   await options.preparePage?.(page);
   const modesEntry = [MODES_STORAGE_KEY, JSON.stringify({ ...DEFAULT_MODES, ...options.modes })];
   await seedLocalStorage(page, [...buildStorageEntries(options), modesEntry]);

@@ -9,17 +9,15 @@ import { createFakeBilling } from '@/dev/fakeBilling';
 import { AppError } from '@/domain/errors';
 import { createDeviceServices } from '@/lib/deviceServices';
 import type { AppServices, KeyValueStorage } from '@/lib/services';
-import {
-  buildStorageEntries,
-  createCustomToken,
-  getEmulatorAddresses,
-  type LaunchOptions,
-} from './emulators';
+import { createCustomToken, getEmulatorAddresses } from './emulators';
+import { buildStorageEntries, type LaunchOptions } from './launchOptions';
 import { createMemoryStorage } from './memoryStorage';
 
 const ROUTES_DIRECTORY = './app';
 
-interface RenderAppOptions extends LaunchOptions {
+interface RenderAppOptions extends Omit<LaunchOptions, 'path'> {
+  /** The route to open. With null, the router reads the launch URL as it does on a phone. */
+  path?: string | null;
   isOnline?: boolean;
   /** Replaces services. The function form receives the defaults, so that it can wrap them. */
   services?: Partial<AppServices> | ((defaults: AppServices) => Partial<AppServices>);
@@ -72,7 +70,7 @@ function createTestServices({ id, storage, isOnlineStore }: Device): AppServices
   };
 }
 
-async function renderRoutes(services: AppServices, path: string) {
+async function renderRoutes(services: AppServices, path: string | null) {
   renderRouter(ROUTES_DIRECTORY, {
     initialUrl: path,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
