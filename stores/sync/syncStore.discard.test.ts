@@ -84,6 +84,18 @@ describe('an edit that always fails', () => {
     expect(device.getState().pendingEntries).toMatchObject([{ edit: failingEdit }]);
   });
 
+  it('blocks the queue within two minutes behind ten valid edits', async () => {
+    const validEdits = Array.from({ length: 10 }, (_, index) =>
+      buildRenameEdit(portfolio.id, `Name ${index}`),
+    );
+    const { device } = await launchBlockedDevice(...validEdits, failingEdit);
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(device.getState()).toMatchObject({
+      isQueueBlocked: true,
+      pendingEntries: [{ edit: failingEdit }],
+    });
+  });
+
   it('does not block the edits before it', async () => {
     const { server } = await launchBlockedDevice(addEdit, failingEdit);
     expect(server.getPortfolios()[0]?.holdings).toHaveLength(2);

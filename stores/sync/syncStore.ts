@@ -130,9 +130,14 @@ export function createSyncStore(
     const rejectedIds = rejectedEdits.map(({ id }) => id);
     snapshot = applyPull(snapshot, response, getDeviceTimeMs());
     acknowledgedIds.push(...batch.map(({ id }) => id).filter((id) => !rejectedIds.includes(id)));
-    failedSendCount = 0;
+    const unsentEntries = state.pendingEntries.filter((entry) => !batch.includes(entry));
+    // The edit that caused the failures may be among the unsent ones.
+    failedSendCount = Math.min(
+      failedSendCount,
+      unsentEntries.length > 0 ? MAX_BATCH_FAILURE_COUNT : 0,
+    );
     store.setState({
-      ...calculateQueueState(state.pendingEntries.filter((entry) => !batch.includes(entry))),
+      ...calculateQueueState(unsentEntries),
       account: snapshot.account,
       rejectedEdits: [...state.rejectedEdits, ...rejectedEdits],
       syncErrorCode: null,
@@ -152,19 +157,26 @@ export function createSyncStore(
       const isStillPending = store.getState().pendingEntries.some((entry) => entry === batch[0]);
       if (isStillPending && services.connectivity.isOnline() && !signal.aborted) {
         failedSendCount += 1;
-        store.setState({ isQueueBlocked: failedSendCount > MAX_BATCH_FAILURE_COUNT });
+        store.setState({
+          isQueueBlocked: failedSendCount > MAX_BATCH_FAILURE_COUNT && batch.length === 1,
+        });
       }
       throw error;
     }
   }
 
-  async function runSync(): Promise<void> {
+  /** Doubles the batch after each success, which isolates a failing edit in few attempts. */
+  async function sendQueue(batchSize: number): Promise<void> {
     const pendingEntries = await runUpdate(() => store.getState().pendingEntries);
-    const batchSize = failedSendCount < MAX_BATCH_FAILURE_COUNT ? MAX_BATCH_SIZE : 1;
     const batch = pendingEntries.slice(0, batchSize);
     const response = await sendBatch(batch);
     await runUpdate(() => applyResponse(batch, response));
-    if (pendingEntries.length > batch.length) await runSync();
+    if (pendingEntries.length > batch.length)
+      await sendQueue(Math.min(2 * batchSize, MAX_BATCH_SIZE));
+  }
+
+  function runSync(): Promise<void> {
+    return sendQueue(failedSendCount < MAX_BATCH_FAILURE_COUNT ? MAX_BATCH_SIZE : 1);
   }
 
   function handleSyncFailure(syncErrorCode: ErrorCode): void {
