@@ -7,6 +7,7 @@ import type { HoldingFigures } from '@/domain/portfolio/holdingFigures';
 import { MAX_HOLDING_COUNT } from '@/domain/portfolio/portfolio';
 import { playSelectionHaptic } from '@/lib/haptics';
 import { HoldingRow, type HoldingRowProps } from './HoldingRow';
+import { useDragStartOffset } from './useDragStartOffset';
 
 /** Above zero, so that the drag gesture does not capture a row's horizontal swipe. */
 const DRAG_ACTIVATION_DISTANCE = 10;
@@ -38,9 +39,11 @@ export function HoldingList({
   // The list needs the new order at the drop, and a move shows only after it has been stored.
   const [droppedFigures, setDroppedFigures] = useState<HoldingFigures[] | null>(null);
   const [isDragging, setIsDragging] = useState(false);
+  const { listProps, recordStartOffset } = useDragStartOffset();
   const rows = droppedFigures ?? figures;
 
   function startDrag(): void {
+    recordStartOffset();
     playSelectionHaptic();
     setIsDragging(true);
   }
@@ -56,6 +59,7 @@ export function HoldingList({
 
   return (
     <DraggableFlatList
+      {...listProps}
       testID="holding-list"
       data={rows}
       keyExtractor={({ holding }) => holding.id}
