@@ -14,7 +14,7 @@ export interface ValuedHolding<T> extends HoldingValue<T> {
   weightPct: DecimalString;
 }
 
-type Total<Entry> =
+type ValuationResult<Entry> =
   | { status: 'valued'; totalValue: DecimalString; holdings: Entry[] }
   | { status: 'missing_rate'; missingCurrencies: string[] };
 
@@ -36,7 +36,7 @@ export function calculateBaseValue(
 export function calculateTotal<T extends Position>(
   portfolio: { holdings: readonly T[]; baseCurrency: string },
   fxRates: FxRates | null,
-): Total<HoldingValue<T>> {
+): ValuationResult<HoldingValue<T>> {
   const holdings: HoldingValue<T>[] = [];
   const missingCurrencies = new Set<string>();
   for (const holding of portfolio.holdings) {
@@ -62,7 +62,7 @@ export function calculateWeightPct(
 export function calculateValuation<T extends Position>(
   portfolio: { holdings: readonly T[]; baseCurrency: string },
   fxRates: FxRates | null,
-): Total<ValuedHolding<T>> {
+): ValuationResult<ValuedHolding<T>> {
   const total = calculateTotal(portfolio, fxRates);
   if (total.status === 'missing_rate') return total;
   const holdings = total.holdings.map(({ holding, value }) => ({

@@ -18,8 +18,8 @@ export function parseActiveUser(snapshot: DocumentSnapshot): UserRecord {
 }
 
 /**
- * Runs a transaction that first reads the user document. Every write that can create a user's
- * document goes through it, so that none can commit after account deletion has started.
+ * Runs a transaction that first reads the user document. Every write that can create any document
+ * of a user goes through it, so that none can commit after account deletion has started.
  */
 export function runUserTransaction<T>(
   firestore: Firestore,

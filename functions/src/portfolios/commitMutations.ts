@@ -18,8 +18,8 @@ import { getUserCollection, getUserReference } from '../collections';
 import { runUserTransaction } from '../users';
 import { createActivePortfoliosQuery, parsePortfolios } from './portfolioQueries';
 
-export interface Commit {
-  /** As the batch left it. */
+export interface CommitResult {
+  /** The account after the batch. */
   account: Account;
   /** The account's `revision` before the batch. */
   previousRevision: number;
@@ -64,7 +64,7 @@ async function readPortfolios(
 export async function commitMutations(
   mutations: readonly Mutation[],
   { firestore, user, getCurrentTime }: UserContext,
-): Promise<Commit> {
+): Promise<CommitResult> {
   if (mutations.length === 0) {
     return {
       account: user,

@@ -3,13 +3,13 @@ import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { canPullIncrementally, type Cursor } from '@/domain/sync/cursor';
 import { assertIsCaller, defineUserCallable } from '../callable';
 import { getUserCollection } from '../collections';
-import { commitMutations, type Commit } from './commitMutations';
+import { commitMutations, type CommitResult } from './commitMutations';
 import { createActivePortfoliosQuery, parsePortfolios } from './portfolioQueries';
 
 /** Runs after the commit, so the result has every change up to `account.revision`. */
 async function pullPortfolios(
   firestore: Firestore,
-  { account, previousRevision, changedPortfolios }: Commit,
+  { account, previousRevision, changedPortfolios }: CommitResult,
   cursor: Cursor | null,
   now: Date,
 ): Promise<{ isFullPull: boolean; portfolios: Portfolio[] }> {

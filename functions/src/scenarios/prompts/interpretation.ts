@@ -15,8 +15,8 @@ Otherwise set "refusal" to null, and fill in "interpretation":
 - marketMoves: up to six moves over that period that matter most to these holdings, each with a label of at most 16 characters, such as "US shares" or "US 10-yr yield". Use "percentagePoints" for interest rates and yields, and "percent" for prices. "change" is the signed move, never a level: a yield that goes from 4% to 5.5% is 1.5, and a price that halves is -50. Keep every figure that the scenario states. Leave out exchange rates.
 - exchangeRates: exactly one entry for each input entry of "exchangeRates", and no others. Its three statements of the move must agree.
   - strongerCurrency: whichever of that currency and "baseCurrency" gains against the other, or null for no change.
-  - changePct: the signed change of "currentRate", in percent. It is positive when that currency gains.
-  - projectedRate: like "currentRate", the price of one unit of that currency in "baseCurrency".
+  - changePct: the signed change of "currentRate", in percent to one decimal place. It is positive when that currency gains.
+  - projectedRate: like "currentRate", the price of one unit of that currency in "baseCurrency". Repeat "currentRate" when you expect no change.
   - For example, with base AUD and USD at 1.6, "the Australian dollar falls to 50 US cents" gives USD, 25 and 2.
 - riskFactors: two to four single sentences on what makes this particular portfolio vulnerable in this scenario, such as concentration, holdings that move together, or currency. Name the tickers.`;
 
