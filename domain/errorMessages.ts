@@ -25,7 +25,8 @@ export const ERROR_MESSAGES: Readonly<Record<ErrorCode, string>> = {
   empty_portfolio: 'Add a holding before you run a scenario.',
   missing_rate: 'An exchange rate is missing, so this portfolio can’t be added up.',
   quota_exceeded: 'You’ve used this month’s analyses.',
-  run_in_progress: 'The rest of this month’s analyses are still running. Wait, or cancel one.',
+  run_in_progress:
+    'It may use your last analysis this month. Wait for it to finish, or cancel it in Scenarios.',
   invalid_output: 'The AI’s answer didn’t pass our checks, so we threw it out.',
   refused: 'The AI wouldn’t analyse this. Try describing a market event.',
   timeout: 'The analysis took longer than 90 seconds.',

@@ -18,10 +18,15 @@ export function formatPercent(pct: DecimalString, locale: string): string {
   return `${getSignPrefix(pct, 1)}${formatMagnitude(pct, locale, 1)}%`;
 }
 
-/** Formats a share of a total: `21.6%`, `100%`, and `<0.1%` for a share that rounds to zero. */
+/** Weights that make up a whole can sum to slightly less than 100. */
+const ALMOST_WHOLE_PCT = '99.999999';
+
+/** Formats a share of a total: `21.6%`, `100%`, and `<0.1%` or `>99.9%` where rounding would mislead. */
 export function formatWeight(weightPct: DecimalString, locale: string): string {
   const rounded = Decimal(weightPct).round(1);
   if (rounded.eq(0) && Decimal(weightPct).gt(0)) return `<${formatMagnitude('0.1', locale)}%`;
+  if (rounded.eq(100) && Decimal(weightPct).lt(ALMOST_WHOLE_PCT))
+    return `>${formatMagnitude('99.9', locale)}%`;
   return `${formatMagnitude(weightPct, locale, rounded.eq(100) || rounded.eq(0) ? 0 : 1)}%`;
 }
 

@@ -33,7 +33,7 @@ export default function LinksScreen(): ReactElement {
 
   const stopSharing = useOnlineAction((token: string): void => {
     revokeLink(token).then(
-      () => showToast({ tone: 'success', message: 'Link revoked' }),
+      () => showToast({ tone: 'success', message: 'No longer shared' }),
       showErrorToast,
     );
   });
@@ -54,7 +54,7 @@ export default function LinksScreen(): ReactElement {
       <EmptyState
         icon="link"
         title="Nothing is shared"
-        message="Open a result and tap Share. Its link appears here, so you can revoke it later."
+        message="Open a result and tap Share. Its link appears here, so you can stop sharing later."
       />
     );
   }

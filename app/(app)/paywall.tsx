@@ -9,7 +9,7 @@ import { PlansUnavailable } from '@/components/paywall/PlansUnavailable';
 import { ProStatus } from '@/components/paywall/ProStatus';
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { describePaywallReason } from '@/domain/account/paywallText';
+import { describePaywallReason, PAYWALL_NOTICES } from '@/domain/account/paywallText';
 import { useCheckout } from '@/hooks/paywall/useCheckout';
 import { useStorePlans } from '@/hooks/paywall/useStorePlans';
 import { useAccount } from '@/hooks/useAccount';
@@ -41,6 +41,7 @@ export default function PaywallScreen(): ReactElement {
         onPress: () => submitRequest({ kind: 'verify', receipt: unverifiedReceipt }),
       };
     }
+    if (notice === PAYWALL_NOTICES.pending) return { label: 'Done', onPress: goBack };
     if (plans.status === 'failed') {
       return { label: 'Try again', icon: 'refresh-cw', variant: 'secondary', onPress: plans.retry };
     }
@@ -64,7 +65,7 @@ export default function PaywallScreen(): ReactElement {
       onClose={goBack}
       footer={
         <>
-          {notice && <Banner {...notice} />}
+          {notice && <Banner isPinned {...notice} />}
           <Button
             variant="pro"
             {...getMainAction()}

@@ -44,7 +44,7 @@ export function PlanSummary({ plan, quota, now, onUpgrade }: PlanSummaryProps): 
           fraction={quota.usedCount / quota.limit}
           tone={quota.remainingCount === 0 ? 'warning' : tone}
         />
-        <AppText tone="secondary">{`Resets ${formatDateTime(quota.resetAt, locale, now)}`}</AppText>
+        <AppText tone="secondary">{`${quota.remainingCount} left · resets ${formatDateTime(quota.resetAt, locale, now)}`}</AppText>
       </View>
       {plan === 'free' && <Button variant="pro" label="Upgrade to Pro" onPress={onUpgrade} />}
     </Card>

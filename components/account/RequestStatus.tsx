@@ -9,7 +9,7 @@ export interface RequestStatusProps {
 /** Says that a request is slow or has failed, and is empty otherwise. */
 export function RequestStatus({ isSlow, error }: RequestStatusProps): ReactElement | null {
   if (isSlow) {
-    return <Banner tone="info" icon="clock" message="This is taking longer than usual…" />;
+    return <Banner isPinned tone="info" icon="clock" message="This is taking longer than usual…" />;
   }
-  return error ? <Banner tone="error" message={error} /> : null;
+  return error ? <Banner isPinned tone="error" message={error} /> : null;
 }

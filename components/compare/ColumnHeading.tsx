@@ -40,7 +40,8 @@ export function ColumnHeading({
       <AppText
         variant={layout.isNarrow ? 'captionStrong' : 'bodyStrong'}
         align="center"
-        numberOfLines={2}
+        // A long single word would otherwise break before its last letters.
+        numberOfLines={column.name.includes(' ') ? 2 : 1}
         style={styles.text}
       >
         {column.name}

@@ -1,18 +1,18 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { HEAVY_LIST_WINDOW_SIZE, SCREEN_GUTTER, spacing } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { Comparison } from '@/domain/result/comparison';
 import { AppText } from '../ui/AppText';
+import { useWindowLayout } from '../ui/useWindowLayout';
 import { ColumnHeading } from './ColumnHeading';
 import { HoldingRow, type HoldingRowProps } from './HoldingRow';
 import { OverallRow } from './OverallRow';
 import { getTableLayout } from './tableLayout';
 import { TableRow } from './TableRow';
 
-const LEGEND =
-  'Each cell shows the projected change and the AI’s confidence, from 0 to 100. Tap one for its reasoning. A dash means the holding was not in that result.';
+const CELL_LEGEND = 'Projected change, over the AI’s confidence from 0 to 100';
+const TABLE_NOTE = 'Tap a cell for its reasoning. A dash means the holding was not in that result.';
 const CURRENCY_NOTE =
   'These results have different base currencies, so each change includes a different currency move.';
 
@@ -30,13 +30,14 @@ export function ComparisonTable({
   onOpenResult,
 }: ComparisonTableProps): ReactElement {
   const { columns, rows, hasMixedCurrencies } = comparison;
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowLayout();
   const layout = useMemo(
-    () => getTableLayout(width, Math.min(fontScale, MAX_FONT_SCALE), columns.length),
+    () => getTableLayout(width, fontScale, columns.length),
     [columns.length, fontScale, width],
   );
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const noteStyle = { width: width - 2 * SCREEN_GUTTER, marginLeft: SCREEN_GUTTER };
   const rowProps = { layout, scrollX };
 
   return (
@@ -66,16 +67,23 @@ export function ComparisonTable({
           renderItem={({ item }) => (
             <HoldingRow {...rowProps} row={item} columns={columns} onOpenCell={onOpenCell} />
           )}
-          ListHeaderComponent={<OverallRow {...rowProps} columns={columns} />}
+          ListHeaderComponent={
+            <>
+              <OverallRow {...rowProps} columns={columns} />
+              <AppText variant="caption" tone="secondary" style={[styles.legend, noteStyle]}>
+                {CELL_LEGEND}
+              </AppText>
+            </>
+          }
           ListFooterComponent={
-            <View style={[styles.notes, { width: width - 2 * SCREEN_GUTTER }]}>
+            <View style={[styles.notes, noteStyle]}>
               {hasMixedCurrencies && (
                 <AppText variant="caption" tone="warning">
                   {CURRENCY_NOTE}
                 </AppText>
               )}
               <AppText variant="caption" tone="secondary">
-                {LEGEND}
+                {TABLE_NOTE}
               </AppText>
             </View>
           }
@@ -86,5 +94,6 @@ export function ComparisonTable({
 }
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.sm, marginLeft: SCREEN_GUTTER, paddingVertical: spacing.lg },
+  legend: { paddingVertical: spacing.xs },
+  notes: { gap: spacing.sm, paddingVertical: spacing.lg },
 });

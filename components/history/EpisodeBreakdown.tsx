@@ -19,6 +19,7 @@ import {
   NO_TOTAL_LABEL,
 } from '@/domain/history/historyText';
 import { formatPercent, getDirection } from '@/domain/percent';
+import { COMPOUNDING_NOTE } from '@/domain/result/resultText';
 import type { ResultView } from '@/domain/result/resultView';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -80,6 +81,9 @@ export function EpisodeBreakdown({ view, episode }: EpisodeBreakdownProps): Reac
           </View>
           <AppText variant="caption" tone="secondary">
             {describeHistoryMethod([historicalReturn], view.baseCurrency)}
+          </AppText>
+          <AppText variant="caption" tone="secondary">
+            {COMPOUNDING_NOTE}
           </AppText>
           <SectionHeader title="By holding" />
         </View>

@@ -23,6 +23,7 @@ export function EpisodeList({ view, onOpenEpisode }: EpisodeListProps): ReactEle
     () => createReturnRows(view, returns, locale),
     [view, returns, locale],
   );
+  const hasTotal = returns.some(({ returnPct }) => returnPct !== null);
 
   return (
     <FlatList
@@ -45,7 +46,9 @@ export function EpisodeList({ view, onOpenEpisode }: EpisodeListProps): ReactEle
           <GroupedList>
             <ReturnBar row={projectionRow} tone="ai" />
           </GroupedList>
-          <SectionHeader title={`${episodeRows.length} episodes, worst first`} />
+          <SectionHeader
+            title={`${episodeRows.length} episodes${hasTotal ? ', worst first' : ''}`}
+          />
         </View>
       }
       ListFooterComponent={

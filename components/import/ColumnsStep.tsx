@@ -36,7 +36,7 @@ export function ColumnsStep({ table, onSubmit }: ColumnsStepProps): ReactElement
         Which column is which?
       </AppText>
       <AppText variant="bodyLarge" tone="secondary">
-        Ticker and quantity are required. The rest are optional.
+        Each holding needs a ticker, a quantity, and a price or market value.
       </AppText>
       {FIELDS.map(({ field, label, isRequired }) => (
         <ChoiceField<number | undefined>

@@ -54,7 +54,7 @@ export function PreviewStep({
     if (rows.length === 0) return <Button label="Change columns" onPress={onChangeColumns} />;
     if (selection.excessCount > 0) {
       const message = `That’s more than ${MAX_HOLDING_COUNT}. Untick ${formatCount(selection.excessCount, 'new holding')} to import.`;
-      return <Banner tone="error" message={message} />;
+      return <Banner isPinned tone="error" message={message} />;
     }
     const label = `Import ${formatCount(selection.rows.length, 'holding')}`;
     const confirmImport = (): void => onConfirm(selection.rows);

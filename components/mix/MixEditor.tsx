@@ -1,9 +1,10 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { DisclaimerBanner } from '@/components/ui/DisclaimerBanner';
 import { Screen } from '@/components/ui/Screen';
 import { screenStyles } from '@/components/ui/screenStyles';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { LIST_WINDOW_SIZE, SCREEN_GUTTER, spacing } from '@/constants/layout';
 import { describeHistoryMethod, NO_SIMILAR_EPISODE_NOTE } from '@/domain/history/historyText';
 import { createMix, hasCash, setMixWeight } from '@/domain/result/mix';
@@ -14,25 +15,28 @@ import { MixCashBar } from './MixCashBar';
 import { MixOutcomeTable } from './MixOutcomeTable';
 import { MixRow } from './MixRow';
 
-/** In a shorter window, measured in unscaled points, a pinned table would hide the sliders. */
-const MIN_HEIGHT_TO_PIN_TABLE = 600;
+const MIN_HEIGHTS_TO_PIN = { table: 700, projection: 500 };
+
+/** Returns how many outcomes stay in view above the sliders. `height` is in unscaled points. */
+function countPinnedOutcomes(height: number, outcomeCount: number): number {
+  if (height >= MIN_HEIGHTS_TO_PIN.table) return outcomeCount;
+  return height >= MIN_HEIGHTS_TO_PIN.projection ? 1 : 0;
+}
 
 export type MixEditorProps = { view: ResultView };
 
 /** The whole what-if screen. The mix is local state, and `view` is never changed. */
 export function MixEditor({ view }: MixEditorProps): ReactElement {
   const locale = useLocale();
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowLayout();
   const [mix, setMix] = useState(() => createMix(view));
   const originalReturns = useMemo(() => selectMixReturns(view), [view]);
   const changeWeight = useCallback((holdingKey: string, targetPct: string): void => {
     setMix((currentMix) => setMixWeight(currentMix, holdingKey, targetPct));
   }, []);
 
-  const table = (
-    <MixOutcomeTable outcomes={calculateMixOutcomes(view, originalReturns, mix, locale)} />
-  );
-  const isTablePinned = height / fontScale >= MIN_HEIGHT_TO_PIN_TABLE;
+  const outcomes = calculateMixOutcomes(view, originalReturns, mix, locale);
+  const pinnedCount = countPinnedOutcomes(height / fontScale, outcomes.length);
   const isShowingWorstEpisode =
     view.assumptions.episodeIds.length === 0 && originalReturns.length > 0;
 
@@ -43,7 +47,11 @@ export function MixEditor({ view }: MixEditorProps): ReactElement {
       header={
         <>
           <DisclaimerBanner />
-          {isTablePinned && <View style={styles.pinnedTable}>{table}</View>}
+          {pinnedCount > 0 && (
+            <View style={styles.pinnedTable}>
+              <MixOutcomeTable outcomes={outcomes.slice(0, pinnedCount)} />
+            </View>
+          )}
         </>
       }
       footer={<MixCashBar mix={mix} onReset={() => setMix(createMix(view))} />}
@@ -64,7 +72,9 @@ export function MixEditor({ view }: MixEditorProps): ReactElement {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            {!isTablePinned && table}
+            {pinnedCount < outcomes.length && (
+              <MixOutcomeTable outcomes={outcomes.slice(pinnedCount)} />
+            )}
             {isShowingWorstEpisode && (
               <AppText variant="caption" tone="secondary">
                 {NO_SIMILAR_EPISODE_NOTE} This is the worst one for your original mix.

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { PercentText } from '@/components/ui/PercentText';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { spacing } from '@/constants/layout';
 import type { TextVariant } from '@/constants/typography';
 import { NO_TOTAL_LABEL } from '@/domain/history/historyText';
@@ -22,7 +23,7 @@ function renderFigure(pct: string | null, variant: TextVariant): ReactElement {
 /** Each figure of the original mix beside the same figure of the new mix. */
 export function MixOutcomeTable({ outcomes }: MixOutcomeTableProps): ReactElement {
   const locale = useLocale();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const columnStyle = [styles.column, { minWidth: FIGURE_COLUMN_WIDTH * fontScale }];
 
   function formatFigure(pct: string | null): string {

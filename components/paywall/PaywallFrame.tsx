@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 
@@ -31,7 +32,7 @@ export function PaywallFrame({
   onClose,
   children,
 }: PaywallFrameProps): ReactElement {
-  const { height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowLayout();
   const hasLogo = height >= MIN_LOGO_WINDOW_HEIGHT;
   const areTermsPinned = fontScale <= MAX_PINNED_TERMS_FONT_SCALE;
   return (

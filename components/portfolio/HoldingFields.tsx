@@ -1,7 +1,8 @@
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { TextField } from '@/components/ui/TextField';
+import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { spacing } from '@/constants/layout';
 import { ASSET_TYPE_LABELS, assetTypeSchema } from '@/domain/portfolio/holding';
 import {
@@ -49,11 +50,11 @@ export function HoldingFields({
   onBlurField,
   ref,
 }: HoldingFieldsProps): ReactElement {
-  const tickerRef = useRef<TextInput>(null);
-  const otherExchangeRef = useRef<TextInput>(null);
-  const quantityRef = useRef<TextInput>(null);
-  const unitPriceRef = useRef<TextInput>(null);
-  const { fontScale } = useWindowDimensions();
+  const tickerRef = useRef<TextFieldHandle>(null);
+  const otherExchangeRef = useRef<TextFieldHandle>(null);
+  const quantityRef = useRef<TextFieldHandle>(null);
+  const unitPriceRef = useRef<TextFieldHandle>(null);
+  const { fontScale } = useWindowLayout();
   const pairedFieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
 
   useImperativeHandle(ref, () => ({

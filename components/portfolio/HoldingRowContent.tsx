@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
 import { TickerTile } from '@/components/ui/TickerTile';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { CARD_RESERVED_WIDTH, sizes, spacing } from '@/constants/layout';
 import type { HoldingFigures } from '@/domain/portfolio/holdingFigures';
 import { describeListing, describePosition } from '@/domain/portfolio/holdingText';
@@ -25,7 +26,7 @@ export function HoldingRowContent({
   isPending,
 }: HoldingRowContentProps): ReactElement {
   const locale = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowLayout();
   const minListingWidth = Math.max(LISTING_WIDTH, holding.ticker.length * TICKER_CHARACTER_WIDTH);
 
   return (

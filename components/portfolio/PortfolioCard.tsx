@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { PercentText } from '@/components/ui/PercentText';
 import { PressableSurface } from '@/components/ui/PressableSurface';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { colors } from '@/constants/colors';
 import { iconSizes, radii, sizes, spacing } from '@/constants/layout';
 import type { FxRates } from '@/domain/fx';
@@ -37,7 +38,7 @@ export const PortfolioCard = memo(function PortfolioCard({
   onAddHolding,
 }: PortfolioCardProps): ReactElement {
   const { id, name, baseCurrency, holdings, lastRun } = portfolio;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const nextStep =
     holdings.length > 0
       ? { status: 'No scenarios yet', action: 'Run one', onPress: onRunScenario }

@@ -1,8 +1,9 @@
 import { useCallback, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { FlatList, StyleSheet, type TextInput } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { screenStyles } from '@/components/ui/screenStyles';
+import type { TextFieldHandle } from '@/components/ui/TextField';
 import { HEAVY_LIST_WINDOW_SIZE, spacing } from '@/constants/layout';
 import type { Holding } from '@/domain/portfolio/holding';
 import { formatAge } from '@/domain/textFormat';
@@ -18,10 +19,10 @@ export type PriceListProps = Pick<PriceRowProps, 'isSubmitted' | 'getDraft' | 'o
 
 export function PriceList({ holdings, now, ref, ...rowProps }: PriceListProps): ReactElement {
   const listRef = useRef<FlatList<Holding>>(null);
-  const inputsRef = useRef<(TextInput | null)[]>([]);
+  const inputsRef = useRef<(TextFieldHandle | null)[]>([]);
   const pendingFocusIndexRef = useRef<number | null>(null);
 
-  const registerInput = useCallback((index: number, input: TextInput | null): void => {
+  const registerInput = useCallback((index: number, input: TextFieldHandle | null): void => {
     inputsRef.current[index] = input;
     if (input && index === pendingFocusIndexRef.current) {
       pendingFocusIndexRef.current = null;

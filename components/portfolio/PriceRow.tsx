@@ -1,9 +1,10 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { GroupedRow } from '@/components/ui/GroupedRow';
 import { PercentText } from '@/components/ui/PercentText';
-import { TextField } from '@/components/ui/TextField';
+import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { sizes, spacing } from '@/constants/layout';
 import { Decimal } from '@/domain/decimal';
 import type { Holding } from '@/domain/portfolio/holding';
@@ -26,7 +27,7 @@ export type PriceRowProps = {
   getDraft: (holdingId: string) => string | undefined;
   onChangeDraft: (holdingId: string, text: string) => void;
   /** Receives the input when the row mounts, and null when it unmounts. */
-  onRegisterInput: (index: number, input: TextInput | null) => void;
+  onRegisterInput: (index: number, input: TextFieldHandle | null) => void;
   onFocusInput: (index: number) => void;
   isSubmitted: boolean;
 };
@@ -44,10 +45,10 @@ export const PriceRow = memo(function PriceRow({
   onFocusInput,
 }: PriceRowProps): ReactElement {
   const locale = useLocale();
-  const columnStyle = { flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale };
+  const columnStyle = { flexBasis: MIN_COLUMN_WIDTH * useWindowLayout().fontScale };
   const { id, ticker, exchange, currency, unitPrice } = holding;
   const rowRef = useRef<View>(null);
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextFieldHandle>(null);
   const [draft, setDraft] = useState(() => getDraft(id));
   const [hasBlurred, setHasBlurred] = useState(false);
   const { value, error } = draft === undefined ? NO_DRAFT : parseUnitPrice(draft, currency, locale);

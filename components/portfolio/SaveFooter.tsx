@@ -15,7 +15,7 @@ export type SaveFooterProps = {
 export function SaveFooter({ label, isSaving, error, onSave }: SaveFooterProps): ReactElement {
   return (
     <>
-      {error && <Banner tone="error" message={ERROR_MESSAGES[getErrorCode(error)]} />}
+      {error && <Banner isPinned tone="error" message={ERROR_MESSAGES[getErrorCode(error)]} />}
       <Button label={label} isLoading={isSaving} onPress={onSave} />
     </>
   );

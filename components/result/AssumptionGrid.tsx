@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { colors, directionTones } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { describeAssumptions } from '@/domain/result/resultText';
@@ -14,7 +15,7 @@ export type AssumptionGridProps = { view: ResultView };
 
 export function AssumptionGrid({ view }: AssumptionGridProps): ReactElement | null {
   const items = describeAssumptions(view, useLocale());
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   if (items.length === 0) return null;
 
   return (

@@ -5,9 +5,12 @@ import { PercentText } from '@/components/ui/PercentText';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
-export type ChangeSplitProps = { parts: readonly { label: string; pct: string }[] };
+export type ChangeSplitProps = {
+  parts: readonly { label: string; pct: string }[];
+  note: string | null;
+};
 
-export function ChangeSplit({ parts }: ChangeSplitProps): ReactElement {
+export function ChangeSplit({ parts, note }: ChangeSplitProps): ReactElement {
   return (
     <View style={styles.split}>
       {parts.map(({ label, pct }) => (
@@ -18,6 +21,11 @@ export function ChangeSplit({ parts }: ChangeSplitProps): ReactElement {
           <PercentText pct={pct} variant="bodyStrong" />
         </View>
       ))}
+      {note !== null && (
+        <AppText variant="caption" tone="secondary" style={styles.note}>
+          {note}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -32,5 +40,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.raised,
   },
+  note: { width: '100%' },
   part: { flexGrow: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AmountText } from '@/components/ui/AmountText';
 import { AppText } from '@/components/ui/AppText';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import { directionTones } from '@/constants/colors';
 import { CARD_RESERVED_WIDTH, spacing } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
 import type { ChartRow } from '@/domain/result/resultChart';
 import { BarPlot } from './BarPlot';
 import { LabelledBar } from './LabelledBar';
@@ -18,7 +18,7 @@ export type ChartRowsProps = { rows: readonly ChartRow[] };
 
 /** Draws labels, bars and values in three columns, or stacks each row when its text is long. */
 export function ChartRows({ rows }: ChartRowsProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowLayout();
   const characterCount =
     Math.max(...rows.map(({ label }) => label.length)) +
     Math.max(...rows.map(({ valueText }) => valueText.length));
@@ -51,7 +51,7 @@ export function ChartRows({ rows }: ChartRowsProps): ReactElement {
     );
   }
 
-  const rowHeight = ROW_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const rowHeight = ROW_HEIGHT * Math.max(fontScale, 1);
   const cellStyle = [styles.cell, { height: rowHeight }];
   return (
     <View style={styles.columns}>

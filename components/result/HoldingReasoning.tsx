@@ -4,7 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { iconSizes, spacing } from '@/constants/layout';
 import type { Projection } from '@/domain/result/result';
-import { getChangeParts, UNRECOGNISED_NOTE } from '@/domain/result/resultText';
+import { describeCompounding, getChangeParts, UNRECOGNISED_NOTE } from '@/domain/result/resultText';
 import { ChangeSplit } from './ChangeSplit';
 import { ReasoningSection } from './ReasoningSection';
 
@@ -31,7 +31,10 @@ export function HoldingReasoning({
       {projection.assetName === null && (
         <Banner tone="warning" icon="help-circle" message={UNRECOGNISED_NOTE} />
       )}
-      <ChangeSplit parts={getChangeParts(projection, baseCurrency)} />
+      <ChangeSplit
+        parts={getChangeParts(projection, baseCurrency)}
+        note={describeCompounding(projection)}
+      />
       <ReasoningSection title="Why" icon="help-circle" tone="ai">
         <AppText>{projection.why}</AppText>
       </ReasoningSection>

@@ -53,7 +53,11 @@ export function ReportSheet({ isVisible, onSubmit, onClose }: ReportSheetProps):
       footer={
         <>
           {submission.error && (
-            <Banner tone="error" message={ERROR_MESSAGES[getErrorCode(submission.error)]} />
+            <Banner
+              isPinned
+              tone="error"
+              message={ERROR_MESSAGES[getErrorCode(submission.error)]}
+            />
           )}
           <Button label="Send report" isLoading={submission.isPending} onPress={submission.run} />
         </>

@@ -43,7 +43,7 @@ export function ShareLinkMenu({
         isVisible={linkToRevoke !== undefined}
         title={`Stop sharing “${linkToRevoke?.name}”?`}
         message="The link stops working for everyone who has it. Sharing the result again makes a new link."
-        confirmLabel="Revoke link"
+        confirmLabel="Stop sharing"
         isDestructive
         onConfirm={() => linkToRevoke && onRevoke(linkToRevoke.token)}
         onClose={() => setLinkToRevoke(undefined)}

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { spacing } from '@/constants/layout';
 import { presetKeySchema, PRESETS, type PresetKey } from '@/domain/scenario/scenario';
 import { getScenarioIcon } from './presetIcons';
+
+/** In a narrower window, the icons would add a row and push the scenario out of view. */
+const MIN_WIDTH_WITH_ICONS = 375;
 
 export type PresetChipsProps = {
   selectedKey: PresetKey | null;
@@ -12,6 +15,8 @@ export type PresetChipsProps = {
 };
 
 export function PresetChips({ selectedKey, onSelect }: PresetChipsProps): ReactElement {
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
+
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="heading">
@@ -22,7 +27,7 @@ export function PresetChips({ selectedKey, onSelect }: PresetChipsProps): ReactE
           <Chip
             key={presetKey}
             label={PRESETS[presetKey].label}
-            icon={getScenarioIcon(presetKey)}
+            icon={hasIcons ? getScenarioIcon(presetKey) : undefined}
             isSelected={presetKey === selectedKey}
             onPress={() => onSelect(presetKey)}
           />

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { TextField } from '@/components/ui/TextField';
+import { StyleSheet } from 'react-native';
+import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
 import { MAX_PROMPT_LENGTH } from '@/domain/scenario/scenario';
 
 const INPUT_MIN_HEIGHT = 94;
@@ -9,7 +9,7 @@ export type PromptFieldProps = {
   prompt: string;
   error: string | null;
   onChange: (prompt: string) => void;
-  ref: Ref<TextInput>;
+  ref: Ref<TextFieldHandle>;
 };
 
 export function PromptField({ prompt, error, onChange, ref }: PromptFieldProps): ReactElement {

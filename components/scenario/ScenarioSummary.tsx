@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconTile } from '@/components/ui/IconTile';
 import { PressableSurface, type PressableSurfaceProps } from '@/components/ui/PressableSurface';
+import { useWindowLayout } from '@/components/ui/useWindowLayout';
 import type { Tone } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import type { PresetKey } from '@/domain/scenario/scenario';
@@ -32,7 +33,7 @@ export function ScenarioSummary({
   style,
   ...pressableProps
 }: ScenarioSummaryProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   return (
     <PressableSurface style={[styles.summary, style]} {...pressableProps}>
       {leading}

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { getTint, toneColors } from '@/constants/colors';
 import { iconSizes, radii, spacing } from '@/constants/layout';
+import { MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,6 +18,8 @@ export type BannerProps = {
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** Set in a footer, where the largest text would leave no height for the content. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -27,9 +30,11 @@ export function Banner({
   icon,
   action,
   onDismiss,
+  isPinned = false,
   style,
 }: BannerProps): ReactElement {
   const status = statusStyles[tone];
+  const maxFontScale = isPinned ? MAX_PINNED_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
@@ -37,8 +42,12 @@ export function Banner({
     >
       <Icon name={icon ?? status.icon} color={toneColors[status.tone]} />
       <View style={styles.text}>
-        {!!title && <AppText variant="bodyStrong">{title}</AppText>}
-        <AppText>{message}</AppText>
+        {!!title && (
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScale}>
+            {title}
+          </AppText>
+        )}
+        <AppText maxFontSizeMultiplier={maxFontScale}>{message}</AppText>
         {action && (
           <Button
             variant="text"

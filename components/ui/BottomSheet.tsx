@@ -49,7 +49,11 @@ export function BottomSheet({
             <AppText role="heading" variant="section" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
               {title}
             </AppText>
-            {!!subtitle && <AppText tone="secondary">{subtitle}</AppText>}
+            {!!subtitle && (
+              <AppText tone="secondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+                {subtitle}
+              </AppText>
+            )}
           </View>
           <IconButton icon="x" label="Close" tone="secondary" onPress={onClose} />
         </View>

@@ -19,6 +19,8 @@ export type FieldFrameProps = {
   isLabelHidden?: boolean;
   /** While true, the enclosing `FormScrollView` keeps the control and its error in view. */
   isKeptInView?: boolean;
+  /** Each change reveals the field again. */
+  revealCount?: number;
   /** An ancestor to keep in view instead, such as a row that has the label. */
   containerRef?: RefObject<View | null>;
   error?: string | null;
@@ -32,6 +34,7 @@ export function FieldFrame({
   label,
   isLabelHidden = false,
   isKeptInView = false,
+  revealCount,
   containerRef,
   error,
   hint,
@@ -45,7 +48,7 @@ export function FieldFrame({
   useEffect(() => {
     const view = (containerRef ?? bodyRef).current;
     if (isKeptInView && view) return keepInView?.(view);
-  }, [containerRef, error, isKeptInView, keepInView]);
+  }, [containerRef, error, isKeptInView, keepInView, revealCount]);
 
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);

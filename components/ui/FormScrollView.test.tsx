@@ -1,9 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView, View } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { DeviceEventEmitter, ScrollView, View } from 'react-native';
 import { FormScrollView } from './FormScrollView';
 import { TextField } from './TextField';
 
 const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+const fieldRef = createRef();
 
 function renderForm({ fieldHeight = 80, viewportHeight = 600 } = {}) {
   jest.mocked(ScrollView.prototype.getInnerViewRef).mockReturnValue({});
@@ -12,7 +14,7 @@ function renderForm({ fieldHeight = 80, viewportHeight = 600 } = {}) {
     .mockImplementation((_content, onSuccess) => onSuccess(0, 400, 300, fieldHeight));
   render(
     <FormScrollView aria-label="Form">
-      <TextField label="Name" value="" />
+      <TextField ref={fieldRef} label="Name" value="" />
     </FormScrollView>,
   );
   resizeViewport(viewportHeight);
@@ -50,6 +52,16 @@ it('reveals the focused field when the viewport shrinks', () => {
   expect(getScrollOffsets()).toEqual([288]);
 });
 
+it('scrolls again once the keyboard has shown, if the first scroll had no effect', () => {
+  renderForm();
+  fireFieldEvent('focus');
+  resizeViewport(200);
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 400 } }));
+
+  expect(getScrollOffsets()).toEqual([288, 288]);
+});
+
 it('does not scroll while the field is visible', () => {
   renderForm({ viewportHeight: 200 });
   fireEvent.scroll(screen.getByLabelText('Form'), { nativeEvent: { contentOffset: { y: 350 } } });
@@ -57,6 +69,16 @@ it('does not scroll while the field is visible', () => {
   fireFieldEvent('focus');
 
   expect(getScrollOffsets()).toEqual([]);
+});
+
+it('reveals a focused field again when a failed submit focuses it', () => {
+  renderForm();
+  fireFieldEvent('focus');
+  fireEvent.scroll(screen.getByLabelText('Form'), { nativeEvent: { contentOffset: { y: 900 } } });
+
+  act(() => fieldRef.current.focus());
+
+  expect(getScrollOffsets()).toEqual([0]);
 });
 
 it('does not scroll to a field that has lost focus', () => {

@@ -1,5 +1,12 @@
-import { type ReactElement, type Ref, useCallback, useImperativeHandle, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, type View } from 'react-native';
+import {
+  type ReactElement,
+  type Ref,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { Keyboard, ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
 
@@ -37,6 +44,12 @@ export function FormScrollView({
       scrollRef.current?.scrollTo({ y: Math.max(0, minOffset), animated: false });
     });
   }, []);
+
+  // iOS animates the viewport with the keyboard, and limits a scroll to the old size until it ends.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealField);
+    return () => subscription.remove();
+  }, [revealField]);
 
   const keepInView: KeepInView = useCallback(
     (field) => {

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { SCREEN_GUTTER } from '@/constants/layout';
@@ -7,6 +7,7 @@ import { figureTypography, typography } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { fitFontSize } from './figureSize';
+import { useWindowLayout } from './useWindowLayout';
 
 const LINE_HEIGHT_RATIO = 1.2;
 
@@ -18,7 +19,7 @@ export type HeroFigureProps = {
 
 /** Fills its parent's width, and reduces the font size until `text` fits on one line. */
 export function HeroFigure({ text, size = 'hero', tone }: HeroFigureProps): ReactElement {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowLayout();
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const width = measuredWidth || windowWidth - 2 * SCREEN_GUTTER;
 

@@ -4,7 +4,6 @@ import {
   KeyboardAvoidingView,
   type StyleProp,
   StyleSheet,
-  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
@@ -15,6 +14,7 @@ import { SCREEN_GUTTER, spacing } from '@/constants/layout';
 
 import { FormScrollView } from './FormScrollView';
 import { screenStyles } from './screenStyles';
+import { useWindowLayout } from './useWindowLayout';
 
 /** At the default text size. */
 const MIN_HEIGHT_WITH_FOOTER_NOTE = 200;
@@ -48,7 +48,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const stackHeaderHeight = useContext(HeaderHeightContext) ?? 0;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowLayout();
   const [isFooterNoteVisible, setIsFooterNoteVisible] = useState(true);
   const paddingTop = kind === 'pushed' ? 0 : insets.top;
   const paddingBottom = kind === 'tab' ? 0 : insets.bottom;

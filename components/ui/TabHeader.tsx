@@ -16,7 +16,11 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactEle
         <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {title}
         </AppText>
-        {!!subtitle && <AppText tone="secondary">{subtitle}</AppText>}
+        {!!subtitle && (
+          <AppText tone="secondary" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        )}
       </View>
       {action}
     </View>

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -20,13 +20,18 @@ const MULTILINE_MIN_HEIGHT = 84;
 /** Longer text scrolls inside the input, which keeps the caret above the keyboard. */
 const MULTILINE_MAX_HEIGHT = 132;
 
+export type TextFieldHandle = {
+  /** Also scrolls to a field that already has the focus. */
+  focus: () => void;
+};
+
 export type TextFieldProps = Omit<TextInputProps, 'style'> &
-  Omit<FieldFrameProps, 'children' | 'isKeptInView'> & {
+  Omit<FieldFrameProps, 'children' | 'isKeptInView' | 'revealCount'> & {
     value: string;
     /** Shows a character counter. Unlike `maxLength`, it never truncates pasted text. */
     characterLimit?: number;
     inputStyle?: StyleProp<TextStyle>;
-    ref?: Ref<TextInput>;
+    ref?: Ref<TextFieldHandle>;
   };
 
 export function TextField({
@@ -40,9 +45,22 @@ export function TextField({
   inputStyle,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const [revealCount, setRevealCount] = useState(0);
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(
+    ref,
+    () => ({
+      focus(): void {
+        inputRef.current?.focus();
+        setRevealCount((count) => count + 1);
+      },
+    }),
+    [],
+  );
   const characterCount = inputProps.value.length;
 
   return (
@@ -50,6 +68,7 @@ export function TextField({
       label={label}
       isLabelHidden={isLabelHidden}
       isKeptInView={isFocused}
+      revealCount={revealCount}
       containerRef={containerRef}
       error={error}
       hint={hint}
@@ -59,6 +78,7 @@ export function TextField({
         style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
       >
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}

@@ -9,6 +9,7 @@ import { formatWeight } from '../percent';
 import { sortHoldings } from '../result/resultHoldings';
 import {
   CONFIDENCE_NOTE,
+  describeCompounding,
   getChangeParts,
   UNRECOGNISED_LABEL,
   UNRECOGNISED_NOTE,
@@ -53,6 +54,7 @@ function renderHolding(holding: ResultHolding, view: ResultView, options: Render
   const changeParts = getChangeParts(holding, view.baseCurrency).map(
     ({ label, pct }) => html`<span>${label} ${renderPercent(pct, locale)}</span>`,
   );
+  const compoundingNote = describeCompounding(holding);
   return html`<details ${isExpanded && 'open'}>
     <summary>
       <span class="identity">
@@ -70,6 +72,7 @@ function renderHolding(holding: ResultHolding, view: ResultView, options: Render
     </summary>
     <div class="reasoning stack">
       <p class="panel pair">${changeParts}</p>
+      ${compoundingNote && html`<small>${compoundingNote}</small>`}
       ${holding.assetName === null && html`<p class="notice">${UNRECOGNISED_NOTE}</p>`}
       <div>
         <h3 class="ai">Why</h3>

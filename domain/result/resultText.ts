@@ -22,6 +22,8 @@ export const CONFIDENCE_NOTE =
 
 export const UNRECOGNISED_LABEL = 'Not recognised';
 
+export const COMPOUNDING_NOTE = 'Price and currency changes multiply rather than add.';
+
 export const UNRECOGNISED_NOTE =
   'The AI didn’t recognise this holding, so its figure is a general guess.';
 
@@ -112,6 +114,11 @@ export function getChangeParts(
     { label: 'Currency', pct: projection.currencyChangePct },
     { label: `In ${baseCurrency}`, pct: projection.pctChange },
   ];
+}
+
+/** Explains why the parts do not sum to the whole, which needs a currency move. */
+export function describeCompounding({ currencyChangePct }: Projection): string | null {
+  return Decimal(currencyChangePct).eq(0) ? null : COMPOUNDING_NOTE;
 }
 
 function describeMarketMove(

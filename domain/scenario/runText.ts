@@ -24,7 +24,11 @@ const FAILURES: Partial<Record<RunFailureCode, Partial<RunProblem>>> = {
     title: 'Time for a short break',
     message: 'You’ve started a lot of analyses in the past hour. Try again a little later.',
   },
-  quota_exceeded: { title: 'No analyses left' },
+  quota_exceeded: {
+    title: 'No analyses left',
+    message: `${ERROR_MESSAGES.quota_exceeded} Account shows when they reset.`,
+    quotaNote: 'This attempt wasn’t counted.',
+  },
   run_in_progress: { title: 'Another analysis is running' },
   empty_portfolio: { title: 'Nothing to analyse', suggestedAction: 'edit' },
   missing_rate: { title: 'Couldn’t value the portfolio' },

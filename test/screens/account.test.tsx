@@ -42,7 +42,7 @@ describe('the plan', () => {
 
     expect(screen.getByRole('heading', { name: 'Free plan' })).toBeOnTheScreen();
     expect(screen.getByText('2 of 3 analyses used')).toBeOnTheScreen();
-    expect(screen.getByText(/^Resets 1[45] Feb 2099/)).toBeOnTheScreen();
+    expect(screen.getByText(/^1 left · resets 1[45] Feb 2099/)).toBeOnTheScreen();
   });
 
   it('shows a subscriber’s quota and no upgrade', async () => {

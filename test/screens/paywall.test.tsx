@@ -158,6 +158,13 @@ describe('purchase', () => {
     expect(await readPlan()).toBe('free');
   });
 
+  it('is not offered again while a payment awaits approval', async () => {
+    await renderPaywall({ mode: 'pending' });
+    await pressButton(SUBSCRIBE_LABEL);
+    await screen.findByRole('button', { name: 'Done' });
+    expect(screen.queryByRole('button', { name: SUBSCRIBE_LABEL })).not.toBeOnTheScreen();
+  });
+
   it('is not started while offline', async () => {
     const purchase = jest.fn();
     const { app } = await renderPaywall({ wrapBilling: () => ({ purchase }) });

@@ -26,7 +26,8 @@ describe('a link', () => {
 
     await pressButton('Actions for Recession');
     await pressButton('Stop sharing');
-    await pressButton('Revoke link');
+    await screen.findByText(/^Stop sharing “/);
+    await pressButton('Stop sharing');
 
     await screen.findByText('Nothing is shared');
     await expect(app.services.api.call('getShared', { token })).rejects.toMatchObject({

@@ -49,7 +49,7 @@ describe('composer', () => {
 
     await fillFields(page, { Scenario: 'Oil' });
     await pressButton(page, 'Analyse');
-    await captureState(page, 'composer-invalid', page.getByText('What if…'));
+    await captureState(page, 'composer-invalid', page.getByRole('textbox', { name: 'Scenario' }));
 
     await page.getByRole('link', { name: /back/i }).click();
     await captureState(page, 'composer-discard');
@@ -72,7 +72,10 @@ describe('composer', () => {
     await fillFields(page, {
       Scenario: 'Chip production in Taiwan stops for half a year. '.repeat(11),
     });
-    await captureState(page, 'composer-too-long', page.getByText('What if…'));
+    await captureState(page, 'composer-too-long', page.getByRole('textbox', { name: 'Scenario' }));
+    await fillFields(page, {
+      Scenario: 'Chip production in Taiwan stops for half a year. '.repeat(10),
+    });
     await captureState(
       page,
       'composer-extreme',

@@ -148,7 +148,7 @@ it('unrecognised holdings, no similar episode and stale rates', async () => {
   await captureState(page, 'result-unrecognised');
   await getButton(page, /^VAS/).click();
   await captureState(page, 'result-unrecognised-reasoning', getHeading(page, 'Holdings'));
-  await captureState(page, 'result-stale-rates', getHeading(page, 'How this mix fared before'));
+  await captureState(page, 'result-stale-rates', getHeading(page, 'Exchange rates'));
   await captureSubscreens(page, '-uncovered');
 });
 

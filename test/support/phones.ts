@@ -51,7 +51,7 @@ const sessionsByPage = new WeakMap<Page, CDPSession>();
 /** Call this before `page` loads the app, so that `simulatePhone` can set the font scale. */
 export async function enableFontScale(page: Page) {
   await page.route('**/*.bundle?*', async (route) => {
-    const response = await route.fetch();
+    const response = await route.fetch({ timeout: 0 });
     // react-native-web reports a constant font scale.
     const body = (await response.text()).replaceAll(
       'fontScale: 1,',

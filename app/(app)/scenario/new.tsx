@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { FxFootnote } from '@/components/portfolio/FxFootnote';
 import { FxNotice } from '@/components/portfolio/FxNotice';
@@ -15,6 +15,7 @@ import { PromptField } from '@/components/scenario/PromptField';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import type { TextFieldHandle } from '@/components/ui/TextField';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { describeRunBlocker } from '@/domain/scenario/runBlocker';
 import { isListedInHistory } from '@/domain/scenario/trackedRun';
@@ -37,7 +38,7 @@ function Composer({ form, portfolio }: ComposerProps): ReactElement {
   const account = useAccount();
   const fxNotice = useFxNotice();
   const { isOnline, rejectedEdits, onDismissRejectedEdit } = useSyncNotices();
-  const promptRef = useRef<TextInput>(null);
+  const promptRef = useRef<TextFieldHandle>(null);
   const isPromptInHistory = trackedRuns.some(
     (run) => isListedInHistory(run) && run.prompt === form.prompt.trim(),
   );

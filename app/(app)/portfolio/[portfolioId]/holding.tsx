@@ -1,6 +1,5 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
 import { FxFootnote } from '@/components/portfolio/FxFootnote';
 import { HoldingFields, type HoldingFieldsHandle } from '@/components/portfolio/HoldingFields';
 import { HoldingSummary } from '@/components/portfolio/HoldingSummary';
@@ -10,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
+import { TextField, type TextFieldHandle } from '@/components/ui/TextField';
 import { listHoldingCurrencies } from '@/domain/portfolio/currencyOptions';
 import { MAX_NOTE_LENGTH, type Holding } from '@/domain/portfolio/holding';
 import { calculateHoldingPreview } from '@/domain/portfolio/holdingPreview';
@@ -30,7 +29,7 @@ function HoldingEditor({ portfolio, original }: HoldingEditorProps): ReactElemen
   const locale = useLocale();
   const fxNotice = useFxNotice();
   const fieldsRef = useRef<HoldingFieldsHandle>(null);
-  const noteRef = useRef<TextInput>(null);
+  const noteRef = useRef<TextFieldHandle>(null);
   const { form, setForm, otherHoldings, hasChanges, visibleErrors, ...validation } = useHoldingForm(
     portfolio,
     original,
