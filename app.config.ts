@@ -14,7 +14,7 @@ const config: ExpoConfig = {
   name: 'Squall',
   slug: 'squall',
   scheme: 'squall',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
@@ -22,13 +22,13 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     // AsyncStorage holds the session and the holdings unencrypted.
     allowBackup: false,
     adaptiveIcon: {
