@@ -11,7 +11,7 @@ import { OverallRow } from './OverallRow';
 import { getTableLayout } from './tableLayout';
 import { TableRow } from './TableRow';
 
-const CELL_LEGEND = 'Projected change, over the AI’s confidence from 0 to 100';
+const CELL_LEGEND = 'Projected change, then the AI’s confidence out of 100';
 const TABLE_NOTE = 'Tap a cell for its reasoning. A dash means the holding was not in that result.';
 const CURRENCY_NOTE =
   'These results have different base currencies, so each change includes a different currency move.';
